@@ -1,0 +1,19 @@
+/** An expected failure whose `message` is written for the user and shown unchanged. */
+export class UserError extends Error {
+  override name = 'UserError';
+}
+
+// Android, iOS, SQLite and POSIX each word a full disk differently.
+const STORAGE_FULL_PATTERN = /ENOSPC|no space left|disk is full|enough space|out of space/i;
+
+/** Returns the text that tells the user why `error` happened and what to do next. */
+export function describeError(error: unknown): string {
+  if (error instanceof UserError) {
+    return error.message;
+  }
+  const detail = error instanceof Error ? error.message : String(error);
+  if (STORAGE_FULL_PATTERN.test(detail)) {
+    return 'Your phone’s storage is full. Free up some space, then try again.';
+  }
+  return `Something went wrong (${detail}). Please try again.`;
+}

@@ -1,0 +1,40 @@
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type {QuestionScope} from '../types/entities';
+
+export type CaptureTarget =
+  {kind: 'newQuestion'; noteId: string} | {kind: 'replaceImage'; questionId: string};
+
+export type RootStackParamList = {
+  Subjects: undefined;
+  Notes: {subjectId: string};
+  NoteDetail: {noteId: string};
+  QuestionDetail: {questionId: string};
+  Search: undefined;
+
+  Source: {target: CaptureTarget};
+  Crop: undefined;
+  Clean: undefined;
+  Answer: undefined;
+  EditAnswer: {questionId: string};
+  EditCleanUp: {questionId: string};
+
+  Study: {scope: QuestionScope};
+  StudyRecord: undefined;
+
+  WorkbookBuilder: {scope: QuestionScope};
+
+  Settings: undefined;
+  About: undefined;
+  Licenses: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;

@@ -1,0 +1,5 @@
+import type {Timestamp} from '../types/entities';
+
+export interface Clock {
+  getTime(): Timestamp;
+}
