@@ -1,0 +1,77 @@
+import type {ReactElement} from 'react';
+import {ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+
+import {useTheme} from '../theme/ThemeProvider';
+import {RADIUS, SPACING, TOUCH_TARGET_SIZE, type ColorName} from '../theme/tokens';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+const VARIANTS = {
+  filled: {background: 'primary', foreground: 'onPrimary'},
+  tonal: {background: 'primaryContainer', foreground: 'primary'},
+  text: {background: null, foreground: 'primary'},
+  inverse: {background: 'onPrimary', foreground: 'primary'},
+  success: {background: 'success', foreground: 'card'},
+  successTonal: {background: 'successContainer', foreground: 'success'},
+  danger: {background: 'error', foreground: 'card'},
+  dangerTonal: {background: 'errorContainer', foreground: 'error'},
+} satisfies Record<string, {background: ColorName | null; foreground: ColorName}>;
+
+export type ButtonVariant = keyof typeof VARIANTS;
+
+export interface ButtonProps {
+  title: string;
+  onPress(): void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  disabled?: boolean;
+  /** Shows a spinner in place of the icon and ignores presses. */
+  isBusy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  title,
+  onPress,
+  variant = 'filled',
+  icon,
+  disabled,
+  isBusy = false,
+  style,
+}: ButtonProps): ReactElement {
+  const {colors} = useTheme();
+  const {background, foreground} = VARIANTS[variant];
+  return (
+    <Touchable
+      aria-label={title}
+      aria-busy={isBusy}
+      disabled={disabled}
+      onPress={() => !isBusy && onPress()}
+      style={[styles.button, background && {backgroundColor: colors[background]}, style]}
+    >
+      {isBusy ? (
+        <ActivityIndicator color={colors[foreground]} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={foreground} />
+      )}
+      <Text variant="label" color={foreground} isCentered style={styles.title}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.button,
+  },
+  title: {flexShrink: 1},
+});

@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
+
+import {useTheme} from '../theme/ThemeProvider';
+import {TYPOGRAPHY, type ColorName, type TextVariant} from '../theme/tokens';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        TYPOGRAPHY[variant],
+        {color: colors[color]},
+        isCentered && {textAlign: 'center'},
+        style,
+      ]}
+    />
+  );
+}
