@@ -1,0 +1,59 @@
+import type {RgbaImage} from '../../platform/InferenceRuntime';
+import {getLuminance} from '../pixels';
+
+const TILE_EDGE = 8;
+/** Luminances, 0–255. */
+const MAX_DARK_MEDIAN = 110;
+const MIN_MARK_CONTRAST = 40;
+
+/** SkSL that swaps light and dark but keeps hue. Applied twice, it changes nothing. */
+export const INVERT_LIGHTNESS_FUNCTION = `
+vec3 invertLightness(vec3 color) {
+  return color + 1 - max(color.r, max(color.g, color.b)) - min(color.r, min(color.g, color.b));
+}`;
+
+export const INVERT_LIGHTNESS_SHADER = `
+uniform shader image;
+${INVERT_LIGHTNESS_FUNCTION}
+vec4 main(vec2 position) {
+  return vec4(invertLightness(image.eval(position).rgb), 1);
+}`;
+
+/**
+ * Tells light text on a dark ground from a dim photo of paper. Both are dark overall, so each tile
+ * votes on whether its marks are lighter or darker than its median.
+ */
+export function isDarkPage(samples: RgbaImage): boolean {
+  let voteBalance = 0;
+  let darkTileBalance = 0;
+  for (let top = 0; top < samples.height; top += TILE_EDGE) {
+    for (let left = 0; left < samples.width; left += TILE_EDGE) {
+      const luminances = readTile(samples, left, top).sort();
+      const median = luminances[luminances.length >> 1]!;
+      const lightContrast = luminances[luminances.length - 1]! - median;
+      const darkContrast = median - luminances[0]!;
+      if (lightContrast > Math.max(MIN_MARK_CONTRAST, 2 * darkContrast)) {
+        voteBalance += 1;
+      } else if (darkContrast > Math.max(MIN_MARK_CONTRAST / 2, lightContrast)) {
+        voteBalance -= 1;
+      }
+      darkTileBalance += median < MAX_DARK_MEDIAN ? 1 : -1;
+    }
+  }
+  return voteBalance > 0 && darkTileBalance > 0;
+}
+
+function readTile(samples: RgbaImage, left: number, top: number): Uint8Array {
+  const width = Math.min(TILE_EDGE, samples.width - left);
+  const height = Math.min(TILE_EDGE, samples.height - top);
+  const luminances = new Uint8Array(width * height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      luminances[y * width + x] = getLuminance(
+        samples.pixels,
+        (top + y) * samples.width + left + x,
+      );
+    }
+  }
+  return luminances;
+}

@@ -1,0 +1,46 @@
+import type {Size} from '../../types/geometry';
+import {computeMean, dilateGrid, erodeGrid, findRegions, markCells, markRegions} from './grid';
+import type {Grid} from './grid';
+
+/** The darkest cell of a 3×3 block, relative to the brightest, that still counts as smooth. */
+const MIN_SMOOTH_RATIO = 0.86;
+/** As a fraction of all cells. */
+const MIN_SHADOW_AREA = 0.005;
+const MAX_SHADOW_SATURATION = 0.4;
+
+/**
+ * Marks the cells of the background that show bare paper, lit or in shadow. Sharp edges divide the
+ * background into smooth regions. The page is the largest bright one. A shadow is a nearly neutral
+ * one that enters from outside the crop, whereas print is enclosed or strongly colored.
+ */
+export function findPaperCells(channels: Grid[], luminance: Grid): Grid {
+  const darkest = erodeGrid(luminance, 1).values;
+  const brightest = dilateGrid(luminance, 1).values;
+  const regions = findRegions(
+    markCells(luminance, index => darkest[index]! >= MIN_SMOOTH_RATIO * brightest[index]!),
+  );
+  const scores = regions.map(region => region.length * computeMean(luminance, region) ** 3);
+  const page = regions[scores.indexOf(Math.max(...scores))];
+  if (page === undefined) {
+    return markRegions(luminance, []);
+  }
+  const pageColor = channels.map(channel => computeMean(channel, page));
+
+  function isShadow(region: number[]): boolean {
+    if (region.length < MIN_SHADOW_AREA * luminance.values.length) {
+      return false;
+    }
+    const tint = channels.map((channel, index) => computeMean(channel, region) / pageColor[index]!);
+    return (
+      Math.min(...tint) >= (1 - MAX_SHADOW_SATURATION) * Math.max(...tint) &&
+      region.some(index => isOnBorder(luminance, index))
+    );
+  }
+
+  return markRegions(luminance, [page, ...regions.filter(isShadow)]);
+}
+
+function isOnBorder({width, height}: Size, index: number): boolean {
+  const x = index % width;
+  return x === 0 || x === width - 1 || index < width || index >= width * (height - 1);
+}

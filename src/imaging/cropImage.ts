@@ -1,0 +1,69 @@
+import type {SkImage} from '@shopify/react-native-skia';
+import type {NormalizedRect, Point, Size} from '../types/geometry';
+import {computeQuadToSquareMatrix, type Quad} from './homography';
+import {capLongEdge, getImageSize} from './imageSize';
+import type {ImagingContext} from './ImagingContext';
+import {renderImage} from './renderImage';
+import {FILTER_LINEAR, MIPMAP_NONE} from './skiaConstants';
+
+export type {Quad};
+
+export interface Crop {
+  /** A convex quad, in fractions (0–1) of the photo as it stands after `quarterTurns`. */
+  corners: Quad;
+  /** Clockwise, 0–3. */
+  quarterTurns: number;
+}
+
+const MAX_CROP_EDGE = 2000;
+
+export const WHOLE_PHOTO: Crop = {
+  corners: getRectCorners({x: 0, y: 0, w: 1, h: 1}),
+  quarterTurns: 0,
+};
+
+export function getRectCorners({x, y, w, h}: NormalizedRect): Quad {
+  return [
+    {x, y},
+    {x: x + w, y},
+    {x: x + w, y: y + h},
+    {x, y: y + h},
+  ];
+}
+
+/** Rotates, crops and rectifies `photo`, then caps the long edge at 2000 px. Never upscales. */
+export function cropImage(imaging: ImagingContext, photo: SkImage, crop: Crop): SkImage {
+  const photoSize = getImageSize(photo);
+  const quad = crop.corners.map(corner => locateInPhoto(corner, crop.quarterTurns, photoSize));
+  const size = capLongEdge(measureQuad(quad as Quad), MAX_CROP_EDGE);
+  const matrix = computeQuadToSquareMatrix(quad as Quad);
+  if (!matrix.every(Number.isFinite)) {
+    throw new Error(`crop.corners enclose no area: ${JSON.stringify(crop.corners)}`);
+  }
+  return renderImage(imaging, size, canvas => {
+    canvas.scale(size.width, size.height);
+    canvas.concat(matrix);
+    // A decoded photo shrinks by at most about 2, where bilinear sampling still reads every pixel.
+    canvas.drawImageOptions(photo, 0, 0, FILTER_LINEAR, MIPMAP_NONE);
+  });
+}
+
+/** Undoes the rotation, and snaps to whole pixels so that a box crop is an exact copy. */
+function locateInPhoto(corner: Point, quarterTurns: number, photoSize: Size): Point {
+  let point = corner;
+  for (let turn = 0; turn < quarterTurns; turn++) {
+    point = {x: point.y, y: 1 - point.x};
+  }
+  return {x: Math.round(point.x * photoSize.width), y: Math.round(point.y * photoSize.height)};
+}
+
+function measureQuad([topLeft, topRight, bottomRight, bottomLeft]: Quad): Size {
+  return {
+    width: (getDistance(topLeft, topRight) + getDistance(bottomLeft, bottomRight)) / 2,
+    height: (getDistance(topLeft, bottomLeft) + getDistance(topRight, bottomRight)) / 2,
+  };
+}
+
+function getDistance(from: Point, to: Point): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
