@@ -1,0 +1,11 @@
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+/** Runs a command-line entry point. A failure prints its message and sets the exit code to 1. */
+export function runCommand(main: () => Promise<void>): void {
+  main().catch(error => {
+    console.error(getErrorMessage(error));
+    process.exitCode = 1;
+  });
+}
