@@ -4,6 +4,7 @@ import {KeyboardAvoidingView, View} from 'react-native';
 
 import {OverlayHost} from '../components/overlay/OverlayHost';
 import {ToastHost} from '../components/toast/ToastHost';
+import {UndoToasts} from '../components/toast/UndoToasts';
 import {createStyleHook} from '../theme/createStyleHook';
 import {useTheme} from '../theme/ThemeProvider';
 import {RootNavigator} from './RootNavigator';
@@ -24,7 +25,9 @@ export function AppShell(): ReactElement {
           <OverlayHost>
             <RootNavigator />
           </OverlayHost>
-          <ToastHost />
+          <ToastHost>
+            <UndoToasts />
+          </ToastHost>
         </View>
       </KeyboardAvoidingView>
     </NavigationContainer>

@@ -38,6 +38,13 @@ export const INITIAL_SCHEMA: readonly string[] = [
     imageEdits TEXT NOT NULL
   )`,
   'CREATE INDEX questionsByNote ON questions (noteId, deletedAt, correctCount, lastStudiedAt)',
+  'CREATE INDEX unrecognizedQuestions ON questions (createdAt) WHERE searchText IS NULL',
+
+  // Derived from a question's searchText, answer and option labels; see searchRepository.
+  `CREATE TABLE searchKeys (
+    questionId TEXT PRIMARY KEY NOT NULL REFERENCES questions (id) ON DELETE CASCADE,
+    searchKey TEXT NOT NULL
+  )`,
 
   `CREATE TABLE choiceOptions (
     id TEXT PRIMARY KEY NOT NULL,
