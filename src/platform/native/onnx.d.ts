@@ -1,0 +1,5 @@
+declare module '*.onnx' {
+  /** The file's id in Metro's asset registry. */
+  const assetId: number;
+  export default assetId;
+}
