@@ -1,0 +1,22 @@
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+import {chromium, type Browser} from 'playwright-core';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    (process.env.PATH ?? '')
+      .split(path.delimiter)
+      .flatMap(directory => EXECUTABLE_NAMES.map(name => path.join(directory, name)))
+      .find(candidate => existsSync(candidate));
+  if (!executablePath) {
+    throw new Error('Chromium was not found. Put `chromium` on PATH, or set CHROMIUM_PATH.');
+  }
+  return executablePath;
+}
+
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch({executablePath: findChromium()});
+}
