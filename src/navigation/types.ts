@@ -3,6 +3,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type {WorkbookRequest} from '../services/workbook/loadWorkbook';
+import type {WorkbookPdf} from '../services/workbook/writeWorkbookPdf';
 import type {QuestionScope} from '../types/entities';
 
 export type CaptureTarget =
@@ -26,6 +28,8 @@ export type RootStackParamList = {
   StudyRecord: undefined;
 
   WorkbookBuilder: {scope: QuestionScope};
+  WorkbookView: WorkbookRequest;
+  WorkbookPdf: WorkbookPdf;
 
   Settings: undefined;
   About: undefined;

@@ -62,6 +62,8 @@ export const MOTION_DURATION_MS = 200;
 
 export const FLOATING_SHADOW = '0 4px 14px rgba(12, 32, 64, 0.28)';
 
+export const PAPER_SHADOW = '0 1px 5px rgba(12, 32, 64, 0.2)';
+
 function createTextStyle(
   fontSize: number,
   lineHeight: number,

@@ -1,0 +1,12 @@
+import {fitImage} from './fitImage';
+
+test.each([
+  ['a tall image shrinks to the height', 400, 2000, 52, 260],
+  ['a wide image fills the width', 2000, 400, 90, 18],
+  ['a tiny crop is not enlarged to the width', 100, 150, 20, 30],
+])('%s', (_, width, height, expectedWidth, expectedHeight) => {
+  expect(fitImage({width, height}, {width: 90, height: 260})).toEqual({
+    width: expect.closeTo(expectedWidth),
+    height: expect.closeTo(expectedHeight),
+  });
+});

@@ -1,0 +1,21 @@
+import type {ChoiceOption, Question} from '../../types/entities';
+
+export const MAX_WORKBOOK_QUESTION_COUNT = 200;
+
+/** How much blank paper follows each question. */
+export type WorkingSpace = 'none' | 'some' | 'more';
+
+export interface WorkbookQuestion extends Pick<
+  Question,
+  'imageUri' | 'imageWidth' | 'imageHeight' | 'shortAnswer'
+> {
+  /** In the order of their numbers. Empty for a short-answer question. */
+  options: Pick<ChoiceOption, 'label' | 'rect' | 'isCorrect'>[];
+}
+
+export interface Workbook {
+  title: string;
+  /** In print order. */
+  questions: WorkbookQuestion[];
+  workingSpace: WorkingSpace;
+}
