@@ -12,6 +12,8 @@ const VARIANTS = {
   tonal: {background: 'primaryContainer', foreground: 'primary'},
   text: {background: null, foreground: 'primary'},
   inverse: {background: 'onPrimary', foreground: 'primary'},
+  card: {background: 'card', foreground: 'text'},
+  cardDanger: {background: 'card', foreground: 'error'},
   success: {background: 'success', foreground: 'card'},
   successTonal: {background: 'successContainer', foreground: 'success'},
   danger: {background: 'error', foreground: 'card'},

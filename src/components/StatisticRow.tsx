@@ -10,15 +10,30 @@ export interface Statistic {
   color?: ColorName;
 }
 
-export function StatisticRow({statistics}: {statistics: Statistic[]}): ReactElement {
+interface StatisticRowProps {
+  statistics: Statistic[];
+  isCentered?: boolean;
+}
+
+export function StatisticRow({statistics, isCentered}: StatisticRowProps): ReactElement {
   return (
     <View style={styles.row}>
       {statistics.map(({value, label, color}) => (
         <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.cell}>
-          <Text variant="headline" color={color} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="headline"
+            color={color}
+            isCentered={isCentered}
+            maxFontSizeMultiplier={1.4}
+          >
             {value}
           </Text>
-          <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            isCentered={isCentered}
+            maxFontSizeMultiplier={1.3}
+          >
             {label}
           </Text>
         </View>

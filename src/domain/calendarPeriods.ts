@@ -3,6 +3,8 @@ import {addWeeks} from 'date-fns/addWeeks';
 import {eachDayOfInterval} from 'date-fns/eachDayOfInterval';
 import {endOfISOWeek} from 'date-fns/endOfISOWeek';
 import {endOfMonth} from 'date-fns/endOfMonth';
+import {format} from 'date-fns/format';
+import {isSameMonth} from 'date-fns/isSameMonth';
 import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 import {startOfMonth} from 'date-fns/startOfMonth';
 
@@ -44,4 +46,13 @@ export function getAdjacentPeriodDay(
     return bounds.firstDay;
   }
   return adjacentDay > bounds.lastDay ? bounds.lastDay : adjacentDay;
+}
+
+/** Returns "January 2026", or "Dec – Jan 2026" for a week that spans two months. */
+export function formatPeriodTitle({firstDay, lastDay}: DayRange): string {
+  const start = parseDay(firstDay);
+  const end = parseDay(lastDay);
+  return isSameMonth(start, end)
+    ? format(end, 'MMMM yyyy')
+    : `${format(start, 'MMM')} – ${format(end, 'MMM yyyy')}`;
 }
