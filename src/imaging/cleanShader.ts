@@ -17,6 +17,7 @@ export interface ShaderConstants {
 export const CLEAN_SHADER = `
 uniform shader page;
 uniform shader background;
+uniform shader paper;
 uniform shader figures;
 uniform shader mask;
 
@@ -37,8 +38,10 @@ const vec2 HANDWRITING_RANGE = vec2(0.2, 0.5);
 
 const vec3 LUMINANCE_WEIGHTS = vec3(0.299, 0.587, 0.114);
 const vec3 TINT = vec3(0.96, 0.55, 0.5);
+// Added to both sides of a division, so that noise is not amplified where the paper is near black.
+const float NOISE_FLOOR = 0.03;
 const float FIGURE_WHITE_POINT = 0.94;
-const float MAX_FIGURE_BLACK_POINT = 0.12;
+const float MAX_FIGURE_BLACK_POINT = 0.08;
 
 ${INVERT_LIGHTNESS_FUNCTION}
 
@@ -53,43 +56,52 @@ vec3 applyTone(vec3 ratio, float whitePoint, float figure) {
   float luminance = dot(ratio, LUMINANCE_WEIGHTS);
   float tone = saturate((luminance - black) / max(white - black, 0.05));
   tone = mix(tone * (0.6 + 0.4 * tone), tone, figure);
+  if (keepsColors == 0) {
+    return vec3(tone);
+  }
 
-  // Slight chroma is sensor noise, and whatever the curve whitens loses its color too.
+  // Slight chroma in text is sensor noise, and whatever the curve whitens loses its color too.
   vec3 chroma = ratio - luminance;
-  float colorfulness = max(figure, smoothstep(0.04, 0.12, length(chroma)));
-  float gain = keepsColors * colorfulness * saturate(8 * (1 - tone)) * mix(1.3, 1.1, figure);
-  return saturate(mix(tone, max(tone, 0.8 * luminance), gain * (1 - figure) * 0.75) + gain * chroma);
+  float colorfulness = max(figure, smoothstep(0.06, 0.16, length(chroma)));
+  vec3 color = max(tone, 0.7 * luminance) + chroma * mix(1.3, 1, figure);
+  return saturate(mix(vec3(tone), color, colorfulness * saturate(8 * (1 - tone))));
 }
 
-vec4 main(vec2 position) {
-  vec3 color = page.eval(position).rgb;
-  vec3 backdrop = background.eval(position).rgb;
-  vec4 figure = figures.eval(position);
-  vec3 probabilities = mask.eval(position).rgb;
-
-  vec3 paper = max(figure.rgb + backdrop * (1 - figure.a), 0.02);
-  vec3 ratio = color / paper;
-
+vec3 shadePixel(vec2 position, vec3 ratio, vec3 paperColor, vec3 probabilities) {
   float print = fadeIn(PRINT_RANGE, probabilities.g);
   float handwriting = fadeIn(HANDWRITING_RANGE, probabilities.r) * (1 - print);
   float removal = handwriting * removesHandwriting;
   float mark = max(print, handwriting - removal);
+  float figure = figures.eval(position).r;
 
   // Handwriting on light shading gives way to the shading. A white gap would still be legible.
-  vec3 shading = backdrop / paper;
-  vec3 blank = mix(vec3(1), shading, smoothstep(0.4, 0.55, dot(shading, LUMINANCE_WEIGHTS)));
-  vec3 keptRatio = mix(mix(ratio, blank, removal), vec3(1), erasesAll);
+  vec3 shading = (background.eval(position).rgb + NOISE_FLOOR) / paperColor;
+  float isLightShading = figure * smoothstep(0.4, 0.55, dot(shading, LUMINANCE_WEIGHTS));
+  vec3 blank = mix(vec3(1), shading, isLightShading);
+  vec3 keptRatio = mix(ratio, blank, removal);
 
   vec3 result;
   if (cleansBackground == 1) {
-    result = applyTone(keptRatio, mix(paperWhitePoint, markWhitePoint, mark), figure.a);
+    result = applyTone(keptRatio, mix(paperWhitePoint, markWhitePoint, mark), figure);
   } else {
-    result = saturate(keptRatio * paper);
+    result = saturate(keptRatio * paperColor - NOISE_FLOOR);
     result = mix(result, invertLightness(result), isInverted);
   }
+  if (showsTint == 1) {
+    float inkCoverage = saturate(dot(blank - ratio, LUMINANCE_WEIGHTS) * 3 - 0.2);
+    result = mix(result, TINT, removal * inkCoverage);
+  }
+  return result;
+}
 
-  float inkCoverage = saturate(dot(blank - ratio, LUMINANCE_WEIGHTS) * 2.5 - 0.15);
-  return vec4(mix(result, TINT, showsTint * removal * inkCoverage * (1 - erasesAll)), 1);
+vec4 main(vec2 position) {
+  vec3 paperColor = paper.eval(position).rgb + NOISE_FLOOR;
+  vec3 ratio = erasesAll == 1 ? vec3(1) : (page.eval(position).rgb + NOISE_FLOOR) / paperColor;
+  vec3 probabilities = erasesAll == 1 ? vec3(0) : mask.eval(position).rgb;
+
+  // Most of a page is blank, and skipping it there makes a CPU surface three times as fast.
+  bool isBlank = dot(ratio, LUMINANCE_WEIGHTS) * cleansBackground >= max(markWhitePoint, FIGURE_WHITE_POINT);
+  return vec4(isBlank ? vec3(1) : shadePixel(position, ratio, paperColor, probabilities), 1);
 }`;
 
 /** Returns the uniforms of `CLEAN_SHADER`, in the order of their declaration. */

@@ -1,12 +1,11 @@
 import type {SkImage} from '@shopify/react-native-skia';
-import type {NormalizedRect, Point, Size} from '../types/geometry';
-import {computeQuadToSquareMatrix, type Quad} from './homography';
+import {getDistance, getRectCorners, mapQuad, rotatePoint} from '../domain/quad';
+import type {Point, Quad, Size} from '../types/geometry';
+import {computeQuadToSquareMatrix} from './homography';
 import {capLongEdge, getImageSize} from './imageSize';
 import type {ImagingContext} from './ImagingContext';
 import {renderImage} from './renderImage';
 import {FILTER_LINEAR, MIPMAP_NONE} from './skiaConstants';
-
-export type {Quad};
 
 export interface Crop {
   /** A convex quad, in fractions (0–1) of the photo as it stands after `quarterTurns`. */
@@ -22,21 +21,12 @@ export const WHOLE_PHOTO: Crop = {
   quarterTurns: 0,
 };
 
-export function getRectCorners({x, y, w, h}: NormalizedRect): Quad {
-  return [
-    {x, y},
-    {x: x + w, y},
-    {x: x + w, y: y + h},
-    {x, y: y + h},
-  ];
-}
-
 /** Rotates, crops and rectifies `photo`, then caps the long edge at 2000 px. Never upscales. */
 export function cropImage(imaging: ImagingContext, photo: SkImage, crop: Crop): SkImage {
   const photoSize = getImageSize(photo);
-  const quad = crop.corners.map(corner => locateInPhoto(corner, crop.quarterTurns, photoSize));
-  const size = capLongEdge(measureQuad(quad as Quad), MAX_CROP_EDGE);
-  const matrix = computeQuadToSquareMatrix(quad as Quad);
+  const quad = mapQuad(crop.corners, corner => locateInPhoto(corner, crop.quarterTurns, photoSize));
+  const size = capLongEdge(measureQuad(quad), MAX_CROP_EDGE);
+  const matrix = computeQuadToSquareMatrix(quad);
   if (!matrix.every(Number.isFinite)) {
     throw new Error(`crop.corners enclose no area: ${JSON.stringify(crop.corners)}`);
   }
@@ -50,10 +40,7 @@ export function cropImage(imaging: ImagingContext, photo: SkImage, crop: Crop): 
 
 /** Undoes the rotation, and snaps to whole pixels so that a box crop is an exact copy. */
 function locateInPhoto(corner: Point, quarterTurns: number, photoSize: Size): Point {
-  let point = corner;
-  for (let turn = 0; turn < quarterTurns; turn++) {
-    point = {x: point.y, y: 1 - point.x};
-  }
+  const point = rotatePoint(corner, (4 - quarterTurns) % 4);
   return {x: Math.round(point.x * photoSize.width), y: Math.round(point.y * photoSize.height)};
 }
 
@@ -62,8 +49,4 @@ function measureQuad([topLeft, topRight, bottomRight, bottomLeft]: Quad): Size {
     width: (getDistance(topLeft, topRight) + getDistance(bottomLeft, bottomRight)) / 2,
     height: (getDistance(topLeft, bottomLeft) + getDistance(topRight, bottomRight)) / 2,
   };
-}
-
-function getDistance(from: Point, to: Point): number {
-  return Math.hypot(to.x - from.x, to.y - from.y);
 }

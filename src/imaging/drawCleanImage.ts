@@ -22,11 +22,12 @@ export function createCleanScene(
   layers: CleanUpLayers,
   target: 'screen' | 'file',
 ): CleanScene {
-  const {size, page, background, figures, mask, levels, isInverted} = layers;
+  const {size, page, background, paper, figures, mask, levels, isInverted} = layers;
   const showsTint = target === 'screen';
   const layerShaders = [
     createImageShader(skia, page, size, showsTint ? 'mipmap' : 'nearest'),
     createImageShader(skia, background, size, 'linear'),
+    createImageShader(skia, paper, size, 'linear'),
     createImageShader(skia, figures, size, 'linear'),
     mask === null
       ? skia.Shader.MakeColor(skia.Color('black'))

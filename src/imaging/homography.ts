@@ -1,7 +1,4 @@
-import type {Point} from '../types/geometry';
-
-/** Top-left, top-right, bottom-right and bottom-left corners. */
-export type Quad = [Point, Point, Point, Point];
+import type {Point, Quad} from '../types/geometry';
 
 /**
  * Returns the row-major 3×3 perspective matrix that maps the corners of the convex `quad` to those

@@ -47,7 +47,7 @@ export function startCleanUp(
     }
     ownedImages.add(mask);
     const layers = applyMask(imaging, firstLayers, mask);
-    ownedImages.add(layers.figures);
+    listLayerImages(layers).forEach(image => ownedImages.add(image));
     state = {status: 'ready', layers};
   }
 

@@ -4,6 +4,7 @@ import type {Size} from '../../types/geometry';
 import {capPixelCount, getImageSize, shrinkSize} from '../imageSize';
 import type {ImagingContext} from '../ImagingContext';
 import {createImageFromPixels} from '../pixels';
+import {consumeImage, drawScaledImage, renderImage} from '../renderImage';
 import {filterImage} from '../shaders';
 import {INVERT_LIGHTNESS_SHADER, isDarkPage} from './darkPage';
 import {estimateBackground} from './estimateBackground';
@@ -20,7 +21,9 @@ export interface CleanUpLayers {
   isInverted: boolean;
   /** `page` without its strokes. */
   background: SkImage;
-  /** The color of bare paper under figures, and transparent elsewhere. */
+  /** The color that bare paper has at each point: `background` without its fills. */
+  paper: SkImage;
+  /** White over fills, shading and photographs, and black elsewhere. */
   figures: SkImage;
   levels: Levels;
   /** Null until the model has run. */
@@ -37,34 +40,44 @@ export function analyzeCrop(imaging: ImagingContext, crop: SkImage): CleanUpLaye
   const isInverted = isDarkPage(samplePixels(imaging, crop, getGridSize(size)));
   const page = isInverted ? filterImage(imaging, crop, INVERT_LIGHTNESS_SHADER) : crop;
   const background = estimateBackground(imaging, page);
-  return addFiguresAndLevels(imaging, {size, crop, page, isInverted, background, mask: null});
+  return completeLayers(imaging, {size, crop, page, isInverted, background, mask: null});
 }
 
-/** Returns layers that share the images of `layers`, except for `figures` and `mask`. */
+/** Returns layers that share the images of `layers`, except for `paper`, `figures` and `mask`. */
 export function applyMask(
   imaging: ImagingContext,
   layers: CleanUpLayers,
   mask: SkImage,
 ): CleanUpLayers {
-  return addFiguresAndLevels(imaging, {...layers, mask});
+  return completeLayers(imaging, {...layers, mask});
 }
 
-export function listLayerImages({crop, page, background, figures, mask}: CleanUpLayers): SkImage[] {
-  return [...new Set([crop, page, background, figures, mask])].filter(image => image !== null);
+export function listLayerImages(layers: CleanUpLayers): SkImage[] {
+  const {crop, page, background, paper, figures, mask} = layers;
+  return [...new Set([crop, page, background, paper, figures, mask])].filter(
+    image => image !== null,
+  );
 }
 
-function addFiguresAndLevels(
+function completeLayers(
   imaging: ImagingContext,
-  layers: Omit<CleanUpLayers, 'figures' | 'levels'>,
+  layers: Omit<CleanUpLayers, 'paper' | 'figures' | 'levels'>,
 ): CleanUpLayers {
   const {page, background, mask} = layers;
   const gridSize = getGridSize(layers.size);
   const sampleGrid = (image: SkImage): RgbaImage => samplePixels(imaging, image, gridSize);
   const averageGrid = (image: SkImage): RgbaImage => averagePixels(imaging, image, gridSize);
 
+  const {paperPatches, figures} = findFigures(averageGrid(background), mask && averageGrid(mask));
+  const paperSize = getImageSize(background);
+  const paper = consumeImage(createImageFromPixels(imaging, paperPatches), patches =>
+    renderImage(imaging, paperSize, canvas => {
+      canvas.drawImage(background, 0, 0);
+      drawScaledImage(canvas, patches, paperSize);
+    }),
+  );
   const levels = measureLevels(sampleGrid(page), sampleGrid(background), mask && sampleGrid(mask));
-  const figurePixels = findFigures(averageGrid(background), mask && averageGrid(mask));
-  return {...layers, levels, figures: createImageFromPixels(imaging, figurePixels)};
+  return {...layers, paper, figures: createImageFromPixels(imaging, figures), levels};
 }
 
 function getGridSize(size: Size): Size {

@@ -4,7 +4,8 @@ import {getLuminance} from '../pixels';
 const TILE_EDGE = 8;
 /** Luminances, 0–255. */
 const MAX_DARK_MEDIAN = 110;
-const MIN_MARK_CONTRAST = 40;
+/** Keeps the few tiles on a strong edge, such as a shadow's, from outvoting the text. */
+const MAX_VOTE = 100;
 
 /** SkSL that swaps light and dark but keeps hue. Applied twice, it changes nothing. */
 export const INVERT_LIGHTNESS_FUNCTION = `
@@ -32,15 +33,11 @@ export function isDarkPage(samples: RgbaImage): boolean {
       const median = luminances[luminances.length >> 1]!;
       const lightContrast = luminances[luminances.length - 1]! - median;
       const darkContrast = median - luminances[0]!;
-      if (lightContrast > Math.max(MIN_MARK_CONTRAST, 2 * darkContrast)) {
-        voteBalance += 1;
-      } else if (darkContrast > Math.max(MIN_MARK_CONTRAST / 2, lightContrast)) {
-        voteBalance -= 1;
-      }
+      voteBalance += Math.max(-MAX_VOTE, Math.min(MAX_VOTE, lightContrast - darkContrast));
       darkTileBalance += median < MAX_DARK_MEDIAN ? 1 : -1;
     }
   }
-  return voteBalance > 0 && darkTileBalance > 0;
+  return voteBalance > MAX_VOTE / 2 && darkTileBalance > 0;
 }
 
 function readTile(samples: RgbaImage, left: number, top: number): Uint8Array {

@@ -1,30 +1,46 @@
 import type {RgbaImage} from '../../platform/InferenceRuntime';
-import {CHANNEL_COUNT, getLuminance} from '../pixels';
+import {getLuminance} from '../pixels';
+import {findDarkCells} from './findDarkCells';
 import {findPaperCells} from './findPaperCells';
-import {computeMean, createGrid, dilateGrid, erodeGrid, extractChannel} from './grid';
-import {findRegions, markCells, markRegions, type Grid} from './grid';
+import {
+  computeMean,
+  createGrid,
+  extractChannel,
+  isOnBorder,
+  markCells,
+  mergeChannels,
+  subtractCells,
+  uniteCells,
+  type Grid,
+} from './grid';
 import {inpaintGrid} from './inpaintGrid';
+import {dilateGrid, erodeGrid} from './morphology';
+import {findRegions, markRegions} from './regions';
 import {MASK_FILL_CHANNEL, MASK_PRINT_CHANNEL} from './segmentHandwriting';
 
-/** Brightness relative to the surrounding paper. Light shading must also span 3×3 cells. */
-const MAX_DARK_FILL_RATIO = 0.6;
-const MAX_LIGHT_FILL_RATIO = 0.88;
-const MIN_HIGHLIGHTER_PEAK_RATIO = 0.85;
-const MIN_HIGHLIGHTER_CHROMA = 0.25;
+export interface Figures {
+  /** The color of bare paper wherever the background does not show it; transparent elsewhere. */
+  paperPatches: RgbaImage;
+  /** White over figures, and black elsewhere. */
+  figures: RgbaImage;
+}
 
 const MIN_FILL_PROBABILITY = 0.5;
 const MIN_MEAN_PRINT_PROBABILITY = 0.25;
+/** A dark region with more of its cells on the crop's border is a strip of desk. */
+const MAX_BORDER_FRACTION = 0.25;
+/** A smaller region is a bold glyph or a bullet, which is toned as text. */
+const MIN_FIGURE_CELL_COUNT = 10;
 
-/** In cells. It covers a figure's edge and tapering corners. */
+/** In cells. The margin covers a figure's edge and tapering corners; the gap, a photo's highlights. */
 const FIGURE_MARGIN = 2;
+const FIGURE_GAP_RADIUS = 4;
 
 /**
  * Finds the figures (fills, shading, photographs) in a grid of `background` colors, where dividing
  * by the background would hollow them out. `mask` is the model's output on the same grid.
- *
- * In the result, alpha marks the figures, and RGB is the color that bare paper would have there.
  */
-export function findFigures(background: RgbaImage, mask: RgbaImage | null): RgbaImage {
+export function findFigures(background: RgbaImage, mask: RgbaImage | null): Figures {
   const channels = [0, 1, 2].map(channel => extractChannel(background, channel));
   const luminance = createGrid(background, index => getLuminance(background.pixels, index) / 255);
   const modelFills = mask === null ? markRegions(background, []) : findModelFills(mask);
@@ -32,16 +48,18 @@ export function findFigures(background: RgbaImage, mask: RgbaImage | null): Rgba
   const paper = channels.map(channel => inpaintGrid(channel, paperCells));
 
   const darkCells = findDarkCells(channels, paper, paperCells);
-  const printedCells = mask === null ? darkCells : keepPrintedRegions(darkCells, mask);
-  const figureCells = dilateGrid(uniteCells(printedCells, modelFills), FIGURE_MARGIN);
-
-  const pixels = new Uint8Array(background.pixels.length);
-  [...paper, figureCells].forEach(({values}, channel) => {
-    for (let index = 0; index < values.length; index++) {
-      pixels[index * CHANNEL_COUNT + channel] = values[index]! * 255 + 0.5;
-    }
-  });
-  return {width: background.width, height: background.height, pixels};
+  const inkedCells = uniteCells(selectPrintedRegions(darkCells, mask), modelFills);
+  const figureCells = growFigures(inkedCells);
+  const patchCells = uniteCells(figureCells, dilateGrid(inkedCells, 1));
+  return {
+    paperPatches: mergeChannels([...paper, patchCells]),
+    figures: mergeChannels([
+      figureCells,
+      figureCells,
+      figureCells,
+      createGrid(background, () => 1),
+    ]),
+  };
 }
 
 function findModelFills(mask: RgbaImage): Grid {
@@ -49,47 +67,23 @@ function findModelFills(mask: RgbaImage): Grid {
   return markCells(mask, index => values[index]! > MIN_FILL_PROBABILITY);
 }
 
-/** Marks the cells that are darker than any paper near them, which a shadow's edge is not. */
-function findDarkCells(channels: Grid[], paper: Grid[], paperCells: Grid): Grid {
-  const [red, green, blue] = channels.map(({values}) => values);
-  const [paperRed, paperGreen, paperBlue] = paper.map(({values}) => values);
-  const darkestPaperGreen = erodeGrid(paper[1]!, 2).values;
-  const ratios = createGrid(paperCells, index => {
-    if (paperCells.values[index] === 1) {
-      return 1;
-    }
-    const redRatio = red![index]! / paperRed![index]!;
-    const greenRatio = green![index]! / paperGreen![index]!;
-    const blueRatio = blue![index]! / paperBlue![index]!;
-    const peak = Math.max(redRatio, greenRatio, blueRatio);
-    const chroma = peak - Math.min(redRatio, greenRatio, blueRatio);
-    const isHighlighter = peak > MIN_HIGHLIGHTER_PEAK_RATIO && chroma > MIN_HIGHLIGHTER_CHROMA;
-    const shadowCorrection = paperGreen![index]! / darkestPaperGreen[index]!;
-    return isHighlighter ? 1 : ((redRatio + greenRatio + blueRatio) / 3) * shadowCorrection;
+/** Drops the desk, and whatever the model sees little print in: stains, wrinkles and scribbles. */
+function selectPrintedRegions(cells: Grid, mask: RgbaImage | null): Grid {
+  const print = mask && extractChannel(mask, MASK_PRINT_CHANNEL);
+  const regions = findRegions(cells).filter(region => {
+    const borderCellCount = region.filter(index => isOnBorder(cells, index)).length;
+    return (
+      borderCellCount <= MAX_BORDER_FRACTION * region.length &&
+      (print === null || computeMean(print, region) >= MIN_MEAN_PRINT_PROBABILITY)
+    );
   });
-  const lightAreas = erodeGrid(
-    markCells(ratios, index => ratios.values[index]! < MAX_LIGHT_FILL_RATIO),
-    1,
-  );
-  return uniteCells(
-    dilateGrid(lightAreas, 1),
-    markCells(ratios, index => ratios.values[index]! < MAX_DARK_FILL_RATIO),
-  );
+  return markRegions(cells, regions);
 }
 
-/** Drops the regions in which the model sees almost no print: stains, wrinkles and scribbles. */
-function keepPrintedRegions(cells: Grid, mask: RgbaImage): Grid {
-  const print = extractChannel(mask, MASK_PRINT_CHANNEL);
-  return markRegions(
-    cells,
-    findRegions(cells).filter(region => computeMean(print, region) >= MIN_MEAN_PRINT_PROBABILITY),
-  );
-}
-
-function uniteCells(first: Grid, second: Grid): Grid {
-  return createGrid(first, index => Math.max(first.values[index]!, second.values[index]!));
-}
-
-function subtractCells(cells: Grid, excludedCells: Grid): Grid {
-  return createGrid(cells, index => cells.values[index]! * (1 - excludedCells.values[index]!));
+function growFigures(inkedCells: Grid): Grid {
+  const regions = findRegions(inkedCells).filter(region => region.length >= MIN_FIGURE_CELL_COUNT);
+  const cells = markRegions(inkedCells, regions);
+  return regions.length === 0
+    ? cells
+    : erodeGrid(dilateGrid(cells, FIGURE_GAP_RADIUS), FIGURE_GAP_RADIUS - FIGURE_MARGIN);
 }

@@ -1,6 +1,6 @@
-import type {Size} from '../../types/geometry';
-import {computeMean, dilateGrid, erodeGrid, findRegions, markCells, markRegions} from './grid';
-import type {Grid} from './grid';
+import {computeMean, isOnBorder, markCells, type Grid} from './grid';
+import {dilateGrid, erodeGrid} from './morphology';
+import {findRegions, markRegions} from './regions';
 
 /** The darkest cell of a 3×3 block, relative to the brightest, that still counts as smooth. */
 const MIN_SMOOTH_RATIO = 0.86;
@@ -38,9 +38,4 @@ export function findPaperCells(channels: Grid[], luminance: Grid): Grid {
   }
 
   return markRegions(luminance, [page, ...regions.filter(isShadow)]);
-}
-
-function isOnBorder({width, height}: Size, index: number): boolean {
-  const x = index % width;
-  return x === 0 || x === width - 1 || index < width || index >= width * (height - 1);
 }
