@@ -28,7 +28,7 @@ function normalizeAnswer(answer: string): string {
     answer
       .normalize('NFC')
       .replace(/[！-～]/g, foldFullWidthForm)
-      .replace(/[⓪①-⑳❶-➉]/g, foldCircledNumber)
+      .replace(/[⓪①-⑳❶-➉]+/g, run => [...run].map(foldCircledNumber).join(' '))
       .replace(/[‘’‚‛′]/g, "'")
       .replace(/[“”„‟″]/g, '"')
       .replace(/[−‐‑‒–—﹣]/g, '-')
