@@ -6,14 +6,21 @@ export class UserError extends Error {
 // Android, iOS, SQLite and POSIX each word a full disk differently.
 const STORAGE_FULL_PATTERN = /ENOSPC|no space left|disk is full|enough space|out of space/i;
 
+function getErrorDetail(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+export function isStorageFullError(error: unknown): boolean {
+  return STORAGE_FULL_PATTERN.test(getErrorDetail(error));
+}
+
 /** Returns the text that tells the user why `error` happened and what to do next. */
 export function describeError(error: unknown): string {
   if (error instanceof UserError) {
     return error.message;
   }
-  const detail = error instanceof Error ? error.message : String(error);
-  if (STORAGE_FULL_PATTERN.test(detail)) {
+  if (isStorageFullError(error)) {
     return 'Your phone’s storage is full. Free up some space, then try again.';
   }
-  return `Something went wrong (${detail}). Please try again.`;
+  return `Something went wrong (${getErrorDetail(error)}). Please try again.`;
 }

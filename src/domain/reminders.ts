@@ -10,7 +10,7 @@ export const REMINDER_ID = 'study-reminder';
 
 const REMINDER_TIME = {hours: 16, minutes: 30};
 const REPEAT_DAYS_PER_COMPLETION = 3;
-const FINAL_COMPLETION_COUNT = 5;
+export const FINAL_COMPLETION_COUNT = 5;
 
 export type Completion = Pick<ReminderState, 'completionCount' | 'isComplete' | 'completedDay'>;
 

@@ -15,7 +15,10 @@ export function saveSettings(
 }
 
 /** Returns the script that the user chose, or else the script of the phone's locale. */
-export async function loadRecognitionScript(context: ServiceContext): Promise<RecognitionScript> {
-  const {recognitionScript} = await loadSettings(context);
+export function getRecognitionScript({recognitionScript}: Settings): RecognitionScript {
   return recognitionScript ?? getLocaleScript(Intl.DateTimeFormat().resolvedOptions().locale);
+}
+
+export async function loadRecognitionScript(context: ServiceContext): Promise<RecognitionScript> {
+  return getRecognitionScript(await loadSettings(context));
 }
