@@ -5,22 +5,20 @@ import type {
 
 import type {WorkbookRequest} from '../services/workbook/loadWorkbook';
 import type {WorkbookPdf} from '../services/workbook/writeWorkbookPdf';
-import type {QuestionScope} from '../types/entities';
-
-export type CaptureTarget =
-  {kind: 'newQuestion'; noteId: string} | {kind: 'replaceImage'; questionId: string};
+import type {CaptureTarget, QuestionScope} from '../types/entities';
 
 export type RootStackParamList = {
   Subjects: undefined;
+  ReorderSubjects: undefined;
   Notes: {subjectId: string};
   NoteDetail: {noteId: string};
   QuestionDetail: {questionId: string};
   Search: undefined;
 
   Source: {target: CaptureTarget};
-  Crop: undefined;
-  Clean: undefined;
-  Answer: undefined;
+  Crop: {target: CaptureTarget};
+  Clean: {target: CaptureTarget};
+  Answer: {target: CaptureTarget};
   EditAnswer: {questionId: string};
   EditCleanUp: {questionId: string};
 

@@ -131,3 +131,7 @@ export type QuestionScope =
   | {kind: 'subject'; subjectId: string}
   | {kind: 'note'; noteId: string}
   | {kind: 'selection'; noteId: string; questionIds: string[]};
+
+/** What a captured image becomes. */
+export type CaptureTarget =
+  {kind: 'newQuestion'; noteId: string} | {kind: 'replaceImage'; questionId: string};

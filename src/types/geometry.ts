@@ -15,3 +15,6 @@ export interface NormalizedRect {
   w: number;
   h: number;
 }
+
+/** Top-left, top-right, bottom-right and bottom-left corners. */
+export type Quad = [Point, Point, Point, Point];

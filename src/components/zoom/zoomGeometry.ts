@@ -1,3 +1,4 @@
+import {clampValue} from '../../domain/clampValue';
 import type {Point, Size} from '../../types/geometry';
 
 /** A rectangle in viewport points. */
@@ -47,11 +48,6 @@ export function getZoomedFrame(layout: ZoomLayout, {scale, x, y}: ZoomTransform)
     width,
     height,
   };
-}
-
-export function clampValue(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
 }
 
 /** Centers the content on an axis where it fits, and leaves no gap on an axis where it overflows. */

@@ -1,0 +1,56 @@
+import {requestConfirmation, showMessageDialog} from '../../../components/overlay/dialogs';
+import {showActionMenu} from '../../../components/overlay/menus';
+import {useServiceContext} from '../../../context/ServiceProvider';
+import {goToNextPhoto, replacePhoto, useCaptureStore} from '../../../stores/captureStore';
+import type {CaptureTarget} from '../../../types/entities';
+import type {PickerProblem} from '../source/pickerProblems';
+import {usePhotoPicker} from '../source/usePhotoPicker';
+
+export interface PhotoActions {
+  chooseNewPhoto(): Promise<void>;
+  skipPhoto(): Promise<void>;
+}
+
+async function confirmDiscardingQuestion(): Promise<boolean> {
+  return (
+    useCaptureStore.getState().question === null ||
+    requestConfirmation({
+      title: 'Discard this question?',
+      message: 'You haven’t saved the question that you cropped from this photo.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    })
+  );
+}
+
+/** The ways to move on from the current photo without leaving the flow. */
+export function usePhotoActions(target: CaptureTarget): PhotoActions {
+  const {permissions} = useServiceContext();
+
+  async function explainProblem({title, message, isFixedInSettings}: PickerProblem) {
+    if (!isFixedInSettings) {
+      showMessageDialog(title, message);
+    } else if (await requestConfirmation({title, message, confirmLabel: 'Open settings'})) {
+      await permissions.openSystemSettings('application');
+    }
+  }
+
+  const picker = usePhotoPicker(target, {onPicked: replacePhoto, onProblem: explainProblem});
+
+  return {
+    async chooseNewPhoto() {
+      if (await confirmDiscardingQuestion()) {
+        showActionMenu('New photo', [
+          {label: 'Camera', icon: 'photo-camera', onPress: () => picker.run('camera')},
+          {label: 'Gallery', icon: 'photo-library', onPress: () => picker.run('gallery')},
+        ]);
+      }
+    },
+    async skipPhoto() {
+      if (await confirmDiscardingQuestion()) {
+        goToNextPhoto();
+      }
+    },
+  };
+}

@@ -1,0 +1,102 @@
+import {useEffect, useState, type ReactElement} from 'react';
+
+import {BottomBar} from '../../../components/BottomBar';
+import {Button} from '../../../components/Button';
+import {EmptyState} from '../../../components/EmptyState';
+import {Header} from '../../../components/Header';
+import {Screen} from '../../../components/Screen';
+import {useAsyncAction} from '../../../components/useAsyncAction';
+import {useServiceContext} from '../../../context/ServiceProvider';
+import {subscribeToForeground} from '../../../context/subscribeToForeground';
+import type {ScreenProps} from '../../../navigation/types';
+import {loadInitialAnswer} from '../../../services/capture/openSavedQuestion';
+import {deletePickedPhotos, type PhotoSource} from '../../../services/capture/photos';
+import {loadSettings} from '../../../services/settings';
+import {startCapture} from '../../../stores/captureStore';
+import {CAMERA_DENIED, type PickerProblem} from './pickerProblems';
+import {SourceGuide} from './SourceGuide';
+import {usePhotoPicker} from './usePhotoPicker';
+
+const SOURCE_BUTTONS = {
+  camera: {title: 'Camera', icon: 'photo-camera'},
+  gallery: {title: 'Gallery', icon: 'photo-library'},
+} as const;
+
+export function SourceScreen({navigation, route}: ScreenProps<'Source'>): ReactElement {
+  const {target} = route.params;
+  const context = useServiceContext();
+  const [problem, setProblem] = useState<PickerProblem | null>(null);
+  const [activeSource, setActiveSource] = useState<PhotoSource>();
+
+  useEffect(() => {
+    async function checkCameraPermission() {
+      const permission = await context.permissions.getCameraPermission();
+      setProblem(permission === 'denied' ? CAMERA_DENIED : null);
+    }
+    void checkCameraPermission();
+    return subscribeToForeground(checkCameraPermission);
+  }, [context]);
+
+  async function openCrop(paths: string[]) {
+    const {lastCleanUpSettings} = await loadSettings(context);
+    const initialAnswer = await loadInitialAnswer(context, target);
+    // The user can leave while the picker is still copying the files.
+    if (navigation.isFocused()) {
+      startCapture(paths, lastCleanUpSettings, initialAnswer);
+      navigation.replace('Crop', {target});
+    } else {
+      await deletePickedPhotos(context, paths);
+    }
+  }
+
+  const picker = usePhotoPicker(target, {onPicked: openCrop, onProblem: setProblem});
+  const openSettings = useAsyncAction('Couldn’t open settings', () =>
+    context.permissions.openSystemSettings('application'),
+  );
+
+  function renderSourceButton(source: PhotoSource, isPrimary: boolean) {
+    return (
+      <Button
+        {...SOURCE_BUTTONS[source]}
+        variant={isPrimary ? 'filled' : 'tonal'}
+        isBusy={picker.isRunning && activeSource === source}
+        onPress={() => {
+          setActiveSource(source);
+          void picker.run(source);
+        }}
+      />
+    );
+  }
+
+  const footer = problem ? (
+    <BottomBar>
+      {problem.isFixedInSettings && (
+        <Button title="Open settings" icon="settings" onPress={openSettings.run} />
+      )}
+      {renderSourceButton(problem.alternative, !problem.isFixedInSettings)}
+    </BottomBar>
+  ) : (
+    <BottomBar>
+      {renderSourceButton('camera', true)}
+      {renderSourceButton('gallery', false)}
+    </BottomBar>
+  );
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={target.kind === 'newQuestion' ? 'Add Question' : 'Replace image'}
+          exitKind="close"
+        />
+      }
+      footer={footer}
+    >
+      {problem ? (
+        <EmptyState icon={problem.icon} title={problem.title} message={problem.message} />
+      ) : (
+        <SourceGuide target={target} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import {useAsyncAction, type AsyncAction} from '../../../components/useAsyncAction';
+import {useServiceContext} from '../../../context/ServiceProvider';
+import {MAX_PHOTO_COUNT, pickPhotos, type PhotoSource} from '../../../services/capture/photos';
+import type {CaptureTarget} from '../../../types/entities';
+import {getPickerProblem, type PickerProblem} from './pickerProblems';
+
+interface PhotoPickerCallbacks {
+  onPicked(paths: string[]): void | Promise<void>;
+  onProblem(problem: PickerProblem): void | Promise<void>;
+}
+
+/** Opens the camera or the gallery. A cancelled pick calls neither callback. */
+export function usePhotoPicker(
+  target: CaptureTarget,
+  {onPicked, onProblem}: PhotoPickerCallbacks,
+): AsyncAction<[PhotoSource]> {
+  const context = useServiceContext();
+  return useAsyncAction('Couldn’t get the photo', async (source: PhotoSource) => {
+    const selectionLimit = target.kind === 'newQuestion' ? MAX_PHOTO_COUNT : 1;
+    const result = await pickPhotos(context, source, selectionLimit);
+    if (result.status === 'picked') {
+      await onPicked(result.paths);
+    } else if (result.status !== 'cancelled') {
+      await onProblem(getPickerProblem(source, result.status));
+    }
+  });
+}
