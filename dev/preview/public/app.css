@@ -96,6 +96,7 @@ textarea {
   margin: 20px 0;
 }
 .camera button {
+  outline: none;
   min-height: 48px;
   padding: 0;
   border: 0;

@@ -27,7 +27,7 @@ iframe {
   font-size: 11px;
 }
 #controls {
-  width: 320px;
+  width: 370px;
   max-width: 92vw;
   max-height: min(844px, 100dvh - 32px);
   box-sizing: border-box;
@@ -47,7 +47,7 @@ iframe {
     width: 390px;
     height: min(844px, 100dvh - 44px);
     border: 10px solid #2e353f;
-    border-radius: 52px;
+    border-radius: 24px;
   }
 }
 @media (min-width: 800px) {
