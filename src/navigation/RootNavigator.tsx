@@ -17,6 +17,9 @@ import {AboutScreen} from '../screens/settings/AboutScreen';
 import {LicensesScreen} from '../screens/settings/LicensesScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {StudyScreen} from '../screens/study/StudyScreen';
+import {WorkbookBuilderScreen} from '../screens/workbook/WorkbookBuilderScreen';
+import {WorkbookPdfScreen} from '../screens/workbook/WorkbookPdfScreen';
+import {WorkbookViewScreen} from '../screens/workbook/WorkbookViewScreen';
 import {ThemeProvider} from '../theme/ThemeProvider';
 import type {RootStackParamList} from './types';
 
@@ -44,6 +47,9 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Source" component={SourceScreen} />
       <Stack.Screen name="Study" component={StudyScreen} />
       <Stack.Screen name="StudyRecord" getComponent={loadStudyRecordScreen} />
+      <Stack.Screen name="WorkbookBuilder" component={WorkbookBuilderScreen} />
+      <Stack.Screen name="WorkbookView" component={WorkbookViewScreen} />
+      <Stack.Screen name="WorkbookPdf" component={WorkbookPdfScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />

@@ -105,7 +105,10 @@ function convertToUnits(millimeters: number): number {
   return Number((millimeters * UNITS_PER_MILLIMETER).toFixed(1));
 }
 
-/** For element content only: no text of the user's goes into an attribute. */
+/**
+ * Escapes markup and every non-ASCII character. One of the latter would make the JavaScript engine
+ * store the whole document, images included, at two bytes a character.
+ */
 function escapeHtml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
+  return text.replace(/[&<>"']|[^ -~]/gu, character => `&#${character.codePointAt(0)};`);
 }

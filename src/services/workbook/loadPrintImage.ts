@@ -9,14 +9,12 @@ import {consumeImage, resizeImage} from '../../imaging/renderImage';
 import type {ServiceContext} from '../ServiceContext';
 import {readStoredImage} from '../storedImages';
 
-/** About 230 dpi, or 800 px across a column. It bounds the PDF's size and a page's memory. */
-const PIXELS_PER_MILLIMETER = 9;
-
-/** Returns the image of `element` at print resolution. The caller disposes of it. */
+/** Returns the image of `element` at no more than `pixelsPerMillimeter`. The caller disposes of it. */
 export async function loadPrintImage(
   context: ServiceContext,
   imaging: ImagingContext,
   {imageUri, questionNumber, frame}: ImageElement,
+  pixelsPerMillimeter: number,
 ): Promise<SkImage> {
   let storedImage: SkImage;
   try {
@@ -28,7 +26,7 @@ export async function loadPrintImage(
     );
   }
   return consumeImage(storedImage, image => {
-    const scale = (frame.width * PIXELS_PER_MILLIMETER) / image.width();
+    const scale = (frame.width * pixelsPerMillimeter) / image.width();
     return resizeImage(imaging, image, shrinkSize(getImageSize(image), scale));
   });
 }

@@ -1,3 +1,4 @@
+import {choosePrintResolution} from '../../domain/workbook/choosePrintResolution';
 import {createWorkbookFileName} from '../../domain/workbook/createWorkbookFileName';
 import {layoutWorkbookPages} from '../../domain/workbook/layoutWorkbookPages';
 import {getImageElements} from '../../domain/workbook/pageElements';
@@ -34,9 +35,11 @@ export async function writeWorkbookPdf(
   }
 
   const pages = layoutWorkbookPages(workbook);
+  const imageElements = pages.flatMap(getImageElements);
+  const pixelsPerMillimeter = choosePrintResolution(imageElements.map(({frame}) => frame));
   const jpegByImageUri = new Map<string, string>();
-  for (const element of pages.flatMap(getImageElements)) {
-    const image = await loadPrintImage(context, imaging, element);
+  for (const element of imageElements) {
+    const image = await loadPrintImage(context, imaging, element, pixelsPerMillimeter);
     jpegByImageUri.set(element.imageUri, consumeImage(image, encodeJpeg));
     reportProgress((element.questionNumber / questionCount) * IMAGE_PROGRESS_FRACTION);
   }
