@@ -1,6 +1,7 @@
 import {createSearchKey} from '../domain/searchKeys';
 import type {SqlExecutor} from '../platform/Database';
 import type {Question} from '../types/entities';
+import type {QuestionSummary} from '../types/library';
 import {JSON_LIST_SQL} from './scopeCondition';
 
 /** Recomputes the search key of a question. Every write of its answer or `searchText` calls this. */
@@ -19,18 +20,18 @@ export async function updateSearchKey(transaction: SqlExecutor, questionId: stri
 }
 
 /** Returns the last added `limit` questions whose search key contains all of the non-empty `terms`. */
-export async function selectMatchingQuestionIds(
+export function selectMatchingQuestions(
   executor: SqlExecutor,
   terms: readonly string[],
   limit: number,
-): Promise<string[]> {
-  const rows = await executor.execute<Pick<Question, 'id'>>(
-    `SELECT id FROM searchKeys JOIN questions ON id = questionId
+): Promise<QuestionSummary[]> {
+  return executor.execute<QuestionSummary>(
+    `SELECT id, noteId, thumbnailUri, correctCount, wrongCount, lastStudiedAt, createdAt
+     FROM searchKeys JOIN questions ON id = questionId
      WHERE deletedAt IS NULL AND ${terms.map(() => 'instr(searchKey, ?)').join(' AND ')}
      ORDER BY searchKeys.rowid DESC LIMIT ?`,
     [...terms, limit],
   );
-  return rows.map(row => row.id);
 }
 
 type QuestionImage = Pick<Question, 'id' | 'imageUri'>;

@@ -16,6 +16,7 @@ import {RootNavigator} from './RootNavigator';
 import type {RootStackParamList} from './types';
 import {useReminderPresses} from './useReminderPresses';
 import {useReminderSync} from './useReminderSync';
+import {useSearchTextRecognition} from './useSearchTextRecognition';
 
 /** The navigator, with the overlays, toasts and background work that outlast any one screen. */
 export function AppShell(): ReactElement {
@@ -24,6 +25,7 @@ export function AppShell(): ReactElement {
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const navigation = useNavigationContainerRef<RootStackParamList>();
   const [isNavigationReady, setIsNavigationReady] = useState(false);
+  useSearchTextRecognition();
   useReminderSync();
   useReminderPresses(isNavigationReady ? navigation : null);
 

@@ -4,38 +4,17 @@ import {
   insertNote,
   selectNote,
   selectNotes,
-  selectNoteSummaries,
   updateNote,
 } from '../database/noteRepository';
 import {selectImageUris} from '../database/questionRepository';
-import {selectSettings} from '../database/settingsRepository';
 import {selectSubject, selectSubjects} from '../database/subjectRepository';
-import {sortNotes} from '../domain/sortNotes';
 import {noteTitleSchema, parseInput} from '../domain/textLimits';
 import {UserError} from '../domain/UserError';
 import type {SqlExecutor} from '../platform/Database';
 import type {Note, Subject} from '../types/entities';
-import type {NoteSummary, NoteWithSubject} from '../types/library';
-import type {NoteSortOrder} from '../types/settings';
+import type {NoteWithSubject} from '../types/library';
 import type {ServiceContext} from './ServiceContext';
 import {deleteStoredImages} from './storedImages';
-
-export interface SubjectDetail {
-  subject: Subject;
-  notes: NoteSummary[];
-  sortOrder: NoteSortOrder;
-}
-
-/** Returns the subject with its notes in the user's sort order, or null if it is deleted. */
-export async function loadSubjectDetail(
-  {database}: ServiceContext,
-  subjectId: string,
-): Promise<SubjectDetail | null> {
-  const subject = await selectSubject(database, subjectId);
-  const {noteSortOrder: sortOrder} = await selectSettings(database);
-  const notes = sortNotes(await selectNoteSummaries(database, subjectId), sortOrder);
-  return subject && {subject, notes, sortOrder};
-}
 
 /** Returns null if the note is deleted. */
 export async function loadNote(
