@@ -1,0 +1,85 @@
+"""Composes training examples from real pages, generated pages and real pen strokes."""
+
+from dataclasses import dataclass
+
+import cv2
+
+from .camera import photograph_patch
+from .inks import sample_accent_color, sample_pen_color
+from .pages import LIGHT_FILL_LEVEL, Page, Patch, Target, cut_patch, get_darkness, grow_mask
+from .sampling import (
+    Array,
+    Random,
+    apply_color,
+    blur_image,
+    choose_item,
+    is_drawn,
+    sample_log_uniform,
+)
+
+REAL_GLYPH_HEIGHT = 22
+REAL_PAGE_SHARE = 0.55
+
+
+@dataclass
+class Corpus:
+    real_pages: list[Page]
+    generated_pages: list[Page]
+
+
+def cut_real_patch(random: Random, corpus: Corpus, size: int, scale: float) -> Patch:
+    page = choose_item(random, corpus.real_pages)
+    points = page.handwriting_points if is_drawn(random, 0.65) else page.print_points
+    patch = cut_patch(random, page, points, size, scale)
+    if is_drawn(random, 0.5):
+        # Real pages are contrast-enhanced; a lower exponent restores the look of a raw photo.
+        patch.image = 1 - cv2.pow(1 - patch.image, sample_log_uniform(random, 0.8, 1.6))
+    if is_drawn(random, 0.06):
+        patch.image = apply_color(get_darkness(patch.image), sample_accent_color(random))
+    return patch
+
+
+def add_real_handwriting(random: Random, corpus: Corpus, patch: Patch, scale: float) -> None:
+    """Lay the pen strokes of a random real page over `patch`, in a random pen colour."""
+    page = choose_item(random, corpus.real_pages)
+    source = cut_patch(random, page, page.handwriting_points, len(patch.image), scale)
+    strokes = source.targets[..., Target.HANDWRITING]
+    coverage = get_darkness(source.image) * strokes
+    coverage *= 1 / max(0.5, float(coverage.max()))
+    is_light = patch.image[..., 1] > LIGHT_FILL_LEVEL
+    is_light_fill = is_light & (patch.targets[..., Target.FILL] > 0.5)
+    patch.image *= apply_color(coverage, sample_pen_color(random))
+
+    # A stroke that darkens only the halo of print is erased there; the print's core stays.
+    is_print = patch.targets[..., Target.PRINT] > 0.5
+    is_core = ~grow_mask(~is_print, 1)
+    is_stroke = (strokes > 0.5) & ~is_print
+    patch.targets[is_stroke] = (1, 0, 0, 1)
+    patch.targets[(strokes > 0.5) & is_light_fill] = (1, 0, 1, 1)
+    patch.targets[(coverage > 0.2) & is_print & ~is_core, Target.KNOWN] = 0
+
+
+def add_show_through(random: Random, corpus: Corpus, patch: Patch, scale: float) -> None:
+    page = choose_item(random, corpus.real_pages + corpus.generated_pages)
+    reverse_side = cut_patch(random, page, page.print_points, len(patch.image), scale).image
+    reverse_side = blur_image(cv2.flip(reverse_side, 1), random.uniform(0.7, 2))
+    patch.image *= 1 - (1 - reverse_side) * random.uniform(0.05, 0.25)
+
+
+def create_example(random: Random, corpus: Corpus, size: int) -> tuple[Array, Array]:
+    """Return a uint8 RGB photo of `size` px and its float targets (see Target)."""
+    scale = sample_log_uniform(random, *((0.75, 1.5) if is_drawn(random, 0.6) else (0.55, 2.4)))
+    if not corpus.generated_pages or is_drawn(random, REAL_PAGE_SHARE):
+        patch = cut_real_patch(random, corpus, size, scale)
+        overlay_probability = 0.2
+    else:
+        page = choose_item(random, corpus.generated_pages)
+        points = page.print_points if is_drawn(random, 0.7) else page.handwriting_points
+        scale = sample_log_uniform(random, 0.7, 1.25)
+        patch = cut_patch(random, page, points, size, scale)
+        overlay_probability = 0.35
+    if is_drawn(random, overlay_probability):
+        add_real_handwriting(random, corpus, patch, scale * random.uniform(0.7, 1.3))
+    if is_drawn(random, 0.15):
+        add_show_through(random, corpus, patch, scale)
+    return photograph_patch(random, patch.image, scale * REAL_GLYPH_HEIGHT), patch.targets

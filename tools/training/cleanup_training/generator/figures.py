@@ -1,0 +1,146 @@
+"""Graphs, geometry, tables and charts."""
+
+from itertools import pairwise, product
+
+import numpy as np
+from PIL import Image, ImageDraw
+
+from ..inks import sample_fill_color
+from ..sampling import Array, choose_item, is_drawn
+from .canvas import EM, PAGE_SIZE, Box, Canvas, create_arc, to_color
+from .fonts import sample_font
+from .text import fill_panel
+from .words import sample_number, sample_word
+
+CURVES = (np.sin, np.square, np.tanh, np.exp, np.abs, np.positive, lambda x: x**3 - 2 * x)
+
+
+def draw_arrow(canvas: Canvas, line: Array) -> None:
+    canvas.draw_path(line, canvas.ink, canvas.sample_line_width())
+    direction = (line[1] - line[0]) / np.linalg.norm(line[1] - line[0])
+    normal = direction[::-1] * (1, -1) * 7
+    head = np.array([line[1], line[1] - direction * 22 + normal, line[1] - direction * 22 - normal])
+    canvas.draw.polygon(head.ravel().tolist(), canvas.ink)
+
+
+def draw_points(canvas: Canvas, points: Array) -> None:
+    font = sample_font(canvas.random, "italic", EM * canvas.random.uniform(0.6, 1))
+    for point in points:
+        if is_drawn(canvas.random, 0.4):
+            canvas.draw.circle(point.tolist(), canvas.random.uniform(4, 8), canvas.ink)
+        offset = canvas.random.choice([-1, 1], 2) * EM * 0.45
+        canvas.draw_label(
+            point + offset, choose_item(canvas.random, "ABCDEOPQxyab123"), font, canvas.ink
+        )
+
+
+def draw_grid(canvas: Canvas, box: Box) -> None:
+    random = canvas.random
+    color = to_color(1 - (1 - np.array(canvas.sample_ink(0.3)) / 255) * random.uniform(0.4, 1))
+    spacing, is_dashed = EM * random.uniform(0.5, 2), is_drawn(random, 0.3)
+    for x in np.arange(box.left, box.right, spacing):
+        canvas.draw_path(np.array([(x, box.top), (x, box.bottom)]), color, 2, is_dashed)
+    for y in np.arange(box.top, box.bottom, spacing):
+        canvas.draw_path(np.array([(box.left, y), (box.right, y)]), color, 2, is_dashed)
+
+
+def shade_polygon(canvas: Canvas, points: Array) -> None:
+    """Fill `points` with a flat colour or with hatching."""
+    random = canvas.random
+    if is_drawn(random, 0.8):
+        canvas.fill_polygon(points, to_color(sample_fill_color(random)))
+        return
+    mask = Image.new("L", canvas.image.size)
+    ImageDraw.Draw(mask).polygon(points.ravel().tolist(), 255)
+    axis = np.arange(PAGE_SIZE)
+    stripes = (axis + axis[:, None] * random.choice([-1, 1])) % random.integers(9, 22) < 3
+    canvas.image.paste(canvas.ink, mask=Image.fromarray(np.asarray(mask) * stripes))
+
+
+def draw_graph(canvas: Canvas, box: Box) -> None:
+    random = canvas.random
+    if is_drawn(random, 0.5):
+        draw_grid(canvas, box)
+    origin_x, origin_y = random.uniform(0.1, 0.6), random.uniform(0.4, 0.9)
+    for _ in range(random.integers(1, 4)):
+        x = np.linspace(0.03, 0.97, 200)
+        y = choose_item(random, CURVES)((x - random.uniform(0.3, 0.7)) * random.uniform(3, 12))
+        y = random.uniform(0.2, 0.8) + y * random.choice([-1, 1]) * random.uniform(0.08, 0.3)
+        curve = box.map_points(np.column_stack([x, y])[(y > 0) & (y < 1)])
+        if len(curve) < 10:
+            continue
+        if is_drawn(random, 0.12):
+            shade_polygon(canvas, curve)
+        canvas.draw_path(
+            curve, canvas.sample_ink(0.3), canvas.sample_line_width(), is_drawn(random, 0.25)
+        )
+        draw_points(canvas, random.choice(curve, 2))
+    draw_arrow(canvas, box.map_points([(0, origin_y), (1, origin_y)]))
+    draw_arrow(canvas, box.map_points([(origin_x, 1), (origin_x, 0)]))
+    font = canvas.font.font_variant(size=EM * 0.6)
+    for index, tick in enumerate(
+        box.map_points([(x, origin_y) for x in np.arange(0.1, 0.9, 0.15)])
+    ):
+        canvas.draw_path(np.array([tick, tick - (0, 10)]), canvas.ink, 2)
+        canvas.draw_label(tick + np.array([0, EM * 0.5]), str(index - 2), font, canvas.ink)
+
+
+def draw_geometry(canvas: Canvas, box: Box) -> None:
+    random = canvas.random
+    center, radius = box.map_points((0.5, 0.5)), float(box.size.min() * 0.46)
+    circle = create_arc(center, radius * np.array([1, choose_item(random, (1, 1, 1, 0.5))]))
+    vertices = circle[np.sort(random.choice(79, random.integers(3, 7), replace=False))]
+    square = center + radius * np.array([(-1, -1), (1, -1), (1, 1), (-1, 1), (-1, -1)])
+    sector = np.vstack([center, circle[random.integers(30) : random.integers(35, 70)], center])
+    width = canvas.sample_line_width()
+    for outline in (square, circle, np.vstack([vertices, vertices[:1]]), sector):
+        if is_drawn(random, 0.4):
+            continue
+        if is_drawn(random, 0.4):
+            shade_polygon(canvas, outline)
+        else:
+            canvas.draw.polygon(outline.ravel().tolist(), "white")
+            ImageDraw.Draw(canvas.fill_mask).polygon(outline.ravel().tolist(), 0)
+        canvas.draw_path(outline, canvas.ink, width)
+    for _ in range(random.integers(1, 5)):
+        chord = random.choice(vertices, 2, replace=False)
+        canvas.draw_path(chord, canvas.sample_ink(), width, is_drawn(random, 0.35))
+    start = random.uniform(0, 6)
+    canvas.draw_path(create_arc(vertices[0], EM * 0.7, start, start + 1.3), canvas.ink, 2)
+    draw_points(canvas, vertices)
+
+
+def draw_table(canvas: Canvas, box: Box) -> None:
+    random = canvas.random
+    columns = np.linspace(box.left, box.right, int(box.size[0] / EM / random.uniform(2.5, 5)) + 2)
+    rows = np.linspace(box.top, box.bottom, int(box.size[1] / EM / random.uniform(1.8, 3)) + 2)
+    header_fill = sample_fill_color(random) if is_drawn(random, 0.55) else None
+    rule_color, width = canvas.sample_ink(0.25), canvas.sample_line_width()
+    font = canvas.font.font_variant(size=EM * 0.8)
+    for (top, bottom), (left, right) in product(pairwise(rows), pairwise(columns)):
+        cell, color = Box(left, top, right, bottom), canvas.ink
+        if header_fill is not None and top == box.top:
+            color = fill_panel(canvas, cell.get_outline(), header_fill)
+        canvas.draw_path(cell.get_outline(), rule_color, width)
+        if is_drawn(random, 0.2):
+            canvas.blank_boxes.append(Box(left + 10, top + 10, right, bottom))
+            continue
+        text = (
+            sample_number(random)
+            if is_drawn(random, 0.7)
+            else sample_word(random, canvas.script)[:3]
+        )
+        canvas.draw_label(cell.map_points((0.5, 0.5)), text, font, color)
+
+
+def draw_bar_chart(canvas: Canvas, box: Box) -> None:
+    random = canvas.random
+    if is_drawn(random, 0.4):
+        draw_grid(canvas, box)
+    for left, right in pairwise(np.linspace(box.left + 15, box.right, random.integers(4, 9))):
+        top = box.top + box.size[1] * random.uniform(0.1, 0.8)
+        outline = Box(left, top, left + (right - left) * 0.7, box.bottom).get_outline()
+        shade_polygon(canvas, outline)
+        canvas.draw_path(outline, canvas.ink, 2)
+    draw_arrow(canvas, box.map_points([(0, 1), (1, 1)]))
+    draw_arrow(canvas, box.map_points([(0, 1), (0, 0)]))
