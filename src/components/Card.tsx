@@ -13,8 +13,9 @@ interface CardProps {
 }
 
 export function Card({children, padding = SPACING.lg, gap, style}: CardProps): ReactElement {
+  // An undefined `containerStyle` would replace the theme's style instead of merging with it.
   return (
-    <RneuiCard containerStyle={style} wrapperStyle={{padding, gap}}>
+    <RneuiCard containerStyle={[style]} wrapperStyle={{padding, gap}}>
       {children}
     </RneuiCard>
   );
