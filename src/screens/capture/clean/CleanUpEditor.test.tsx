@@ -1,0 +1,248 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Profiler, useState} from 'react';
+import {Dimensions} from 'react-native';
+import {GestureHandlerRootView, State} from 'react-native-gesture-handler';
+import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
+
+import {drawPage} from '../../../../test/support/drawPage';
+import {createTestImaging} from '../../../../test/support/imagingHelpers';
+import {DEFAULT_CLEAN_UP_SETTINGS} from '../../../imaging/defaultSettings';
+import {startCleanUp} from '../../../imaging/startCleanUp';
+import type {RgbaImage} from '../../../platform/InferenceRuntime';
+import type {ImageEdits, Stroke} from '../../../types/imageEdits';
+import {CleanUpEditor} from './CleanUpEditor';
+
+const Stack = createNativeStackNavigator();
+
+// With the padding of 16, the page spans 16–216 by 16–116.
+const VIEWPORT_SIZE = {width: 232, height: 132};
+const PAGE_SIZE = {width: 200, height: 100};
+
+async function renderEditor({
+  runCleanUpModel = async (image: RgbaImage) => image,
+  strokes = [] as Stroke[],
+} = {}) {
+  const imaging = {...createTestImaging(), inferenceRuntime: {runCleanUpModel}};
+  const job = startCleanUp(imaging, drawPage([], {size: PAGE_SIZE}));
+  const editor = {edits: {settings: DEFAULT_CLEAN_UP_SETTINGS, strokes}, renderCount: 0};
+
+  function EditorScreen() {
+    const [edits, setEdits] = useState<ImageEdits>(editor.edits);
+    editor.edits = edits;
+    return (
+      <Profiler id="editor" onRender={() => (editor.renderCount += 1)}>
+        <CleanUpEditor
+          job={job}
+          edits={edits}
+          onEditsChange={setEdits}
+          onBack={() => {}}
+          footer={null}
+        />
+      </Profiler>
+    );
+  }
+
+  render(
+    <GestureHandlerRootView>
+      <NavigationContainer>
+        <Stack.Navigator screenOptions={{headerShown: false}}>
+          <Stack.Screen name="Clean" component={EditorScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </GestureHandlerRootView>,
+  );
+  fireEvent(screen.getByTestId('clean-up-canvas'), 'layout', {
+    nativeEvent: {layout: VIEWPORT_SIZE},
+  });
+  await waitForFrames();
+  return editor;
+}
+
+/** Shared values and gesture callbacks update on the next animation frames. */
+function waitForFrames() {
+  return act(() => new Promise<void>(resolve => setTimeout(resolve, 100)));
+}
+
+function fireDrag(moveCount = 2, finalState: State = State.END) {
+  const moves = Array.from({length: moveCount + 1}, (_, index) => ({
+    state: State.ACTIVE,
+    x: 66 + (100 * index) / moveCount,
+    y: 41 + (50 * index) / moveCount,
+  }));
+  fireGestureHandler(getByGestureTestId('clean-up-stroke'), [
+    {state: State.BEGAN, x: 66, y: 41},
+    ...moves,
+    {state: finalState, x: 166, y: 91},
+  ]);
+}
+
+async function dragAcrossPage(...options: Parameters<typeof fireDrag>) {
+  act(() => fireDrag(...options));
+  await waitForFrames();
+}
+
+async function press(role: string, name: string) {
+  fireEvent.press(screen.getByRole(role, {name}));
+  await waitForFrames();
+}
+
+describe('drawing', () => {
+  it('stores a drag as an erase stroke in fractions of the page', async () => {
+    const editor = await renderEditor();
+
+    await dragAcrossPage();
+
+    const points = [0.25, 0.5, 0.75].map(fraction => ({x: fraction, y: fraction}));
+    expect(editor.edits.strokes).toMatchObject([{tool: 'erase', points}]);
+  });
+
+  it('stores a box with Erase area', async () => {
+    const editor = await renderEditor();
+
+    await press('radio', 'Erase area');
+    await dragAcrossPage();
+
+    const rect = {x: 0.25, y: 0.25, w: 0.5, h: 0.5};
+    expect(editor.edits.strokes).toEqual([{tool: 'eraseArea', rect}]);
+  });
+
+  it('stores a restore stroke with Restore', async () => {
+    const editor = await renderEditor();
+
+    await press('radio', 'Restore');
+    await dragAcrossPage();
+
+    expect(editor.edits.strokes).toMatchObject([{tool: 'restore'}]);
+  });
+
+  it('drops a cancelled drag', async () => {
+    const editor = await renderEditor();
+
+    await dragAcrossPage(2, State.CANCELLED);
+
+    expect(editor.edits.strokes).toEqual([]);
+  });
+
+  it('keeps both of two strokes that finish between renders', async () => {
+    const editor = await renderEditor();
+
+    act(() => {
+      fireDrag();
+      fireDrag();
+    });
+    await waitForFrames();
+
+    expect(editor.edits.strokes).toHaveLength(2);
+  });
+
+  it('renders once for a stroke of 50 moves', async () => {
+    const editor = await renderEditor();
+    editor.renderCount = 0;
+
+    await dragAcrossPage(50);
+
+    expect(editor.renderCount).toBe(1);
+  });
+});
+
+describe('history', () => {
+  const savedStroke: Stroke = {tool: 'eraseArea', rect: {x: 0, y: 0, w: 0.1, h: 0.1}};
+
+  it('disables Undo and Redo at first', async () => {
+    await renderEditor();
+
+    expect(screen.getByRole('button', {name: 'Undo'})).toBeDisabled();
+    expect(screen.getByRole('button', {name: 'Redo'})).toBeDisabled();
+  });
+
+  it('undoes the last stroke only', async () => {
+    const editor = await renderEditor({strokes: [savedStroke]});
+    await dragAcrossPage();
+
+    await press('button', 'Undo');
+
+    expect(editor.edits.strokes).toEqual([savedStroke]);
+  });
+
+  it('redoes an undone stroke', async () => {
+    const editor = await renderEditor({strokes: [savedStroke]});
+    await press('button', 'Undo');
+
+    await press('button', 'Redo');
+
+    expect(editor.edits.strokes).toEqual([savedStroke]);
+  });
+
+  it('clears the redo stack on a new stroke', async () => {
+    await renderEditor({strokes: [savedStroke]});
+    await press('button', 'Undo');
+
+    await dragAcrossPage();
+
+    expect(screen.getByRole('button', {name: 'Redo'})).toBeDisabled();
+  });
+});
+
+describe('controls', () => {
+  it.each([
+    ['switch', 'Clean background', {cleansBackground: false}],
+    ['checkbox', 'Remove handwriting', {removesHandwriting: false}],
+    ['checkbox', 'Keep colours', {keepsColors: true}],
+  ])('toggles the %s %s', async (role, name, expected) => {
+    const editor = await renderEditor();
+
+    await press(role, name);
+
+    expect(editor.edits.settings).toEqual({...DEFAULT_CLEAN_UP_SETTINGS, ...expected});
+  });
+
+  it('shows the original only while Compare is held', async () => {
+    await renderEditor();
+    const button = screen.getByRole('button', {name: 'Hold to compare'});
+
+    fireEvent(button, 'pressIn');
+    expect(screen.getByRole('img', {name: 'Original photo'})).toBeOnTheScreen();
+    fireEvent(button, 'pressOut');
+
+    expect(screen.getByRole('img', {name: 'Cleaned question'})).toBeOnTheScreen();
+  });
+
+  it('folds the settings behind Adjust on a short phone', async () => {
+    const window = {width: 320, height: 568, scale: 2, fontScale: 1};
+    const spy = jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+    await renderEditor();
+    expect(screen.queryByRole('switch')).toBeNull();
+
+    await press('radio', 'Adjust');
+
+    expect(screen.getByRole('switch', {name: 'Clean background'})).toBeOnTheScreen();
+    spy.mockRestore();
+  });
+});
+
+describe('the model', () => {
+  it('shows progress until the mask arrives', async () => {
+    let finishModel = () => {};
+    await renderEditor({
+      runCleanUpModel: image => new Promise(resolve => (finishModel = () => resolve(image))),
+    });
+    expect(screen.getByText('Finding handwriting…')).toBeOnTheScreen();
+
+    await act(async () => finishModel());
+
+    expect(screen.getByText(/^Tinted marks will be removed/)).toBeOnTheScreen();
+  });
+
+  it('reports a failure, and still erases', async () => {
+    const editor = await renderEditor({
+      runCleanUpModel: () => Promise.reject(new Error('No runtime')),
+    });
+
+    await dragAcrossPage();
+
+    expect(screen.getByText(/Use Erase instead/)).toBeOnTheScreen();
+    expect(editor.edits.strokes).toHaveLength(1);
+  });
+});
