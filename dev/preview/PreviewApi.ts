@@ -13,6 +13,8 @@ export interface PreviewApi {
   adapters: FakeAdapters;
   /** Changes the device as if the user had left the app to do it, and then returned. */
   updateDevice(changes: Partial<DeviceState>): void;
+  /** Changes only the value that the app reads. It enlarges no text. */
+  setFontScale(fontScale: number): void;
 }
 
 declare global {

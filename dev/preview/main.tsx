@@ -8,6 +8,7 @@ import {loadSampleLibrary} from '../sample-data/loadSampleLibrary';
 import {eraseBrowserStorage} from './adapters/browserStorage';
 import {createBrowserAdapters} from './adapters/createBrowserAdapters';
 import {ControlPanel} from './controls/ControlPanel';
+import {createFontScaleSetter} from './createFontScaleSetter';
 import type {LaunchOptions, PreviewApi} from './PreviewApi';
 
 /** Removes the options from the address, so that a reload does not apply them again. */
@@ -40,6 +41,7 @@ async function startPreview() {
 
   window.preview = {
     adapters,
+    setFontScale: createFontScaleSetter(),
     updateDevice(changes) {
       Object.assign(adapters.device, changes);
       // react-native-web reports this event as a change of AppState.

@@ -21,6 +21,8 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
+  /* Otherwise a horizontal drag navigates the browser's history. */
+  overscroll-behavior: none;
 }
 #root {
   display: flex;
