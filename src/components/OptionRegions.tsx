@@ -65,7 +65,7 @@ export function OptionRegions({
             key={option.id}
             option={option}
             verdict={getVerdict(option)}
-            showsNumber={showsNumbers}
+            showsNumber={showsNumbers && !isRevealed}
             touchMargin={computeTouchMargin(option.rect, rects, frame, TOUCH_TARGET_SIZE)}
             onPress={selectOption && (() => selectOption(option))}
           />
@@ -136,7 +136,8 @@ const styles = StyleSheet.create({
   },
   tag: {
     position: 'absolute',
-    right: -TAG_SIZE / 2,
+    // Mostly outside the region, where it covers none of the option's print.
+    right: 4 - TAG_SIZE,
     width: TAG_SIZE,
     height: TAG_SIZE,
     alignItems: 'center',

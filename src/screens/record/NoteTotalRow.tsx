@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {ListRow} from '../../components/ListRow';
 import {SubjectIcon} from '../../components/SubjectIcon';
@@ -13,11 +14,10 @@ interface NoteTotalRowProps {
 
 export function NoteTotalRow({total, onOpenNote}: NoteTotalRowProps): ReactElement {
   const {note} = total;
-  const accuracy = `${formatAccuracy(total)}\u00A0correct`;
   return (
     <ListRow
       title={note?.title ?? 'Deleted notes'}
-      subtitle={note ? `${note.subject.name} · ${accuracy}` : accuracy}
+      subtitle={note?.subject.name}
       leading={
         note ? (
           <SubjectIcon subject={note.subject} />
@@ -26,14 +26,21 @@ export function NoteTotalRow({total, onOpenNote}: NoteTotalRowProps): ReactEleme
         )
       }
       trailing={
-        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
-          <Text variant="cardTitle" maxFontSizeMultiplier={1.3}>
-            {getSolvedCount(total).toLocaleString('en-GB')}
-          </Text>{' '}
-          solved
-        </Text>
+        <View style={styles.totals}>
+          <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
+            <Text variant="cardTitle" maxFontSizeMultiplier={1.3}>
+              {getSolvedCount(total).toLocaleString('en-GB')}
+            </Text>{' '}
+            solved
+          </Text>
+          <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
+            {formatAccuracy(total)} correct
+          </Text>
+        </View>
       }
       onPress={note ? () => onOpenNote(note.id) : undefined}
     />
   );
 }
+
+const styles = StyleSheet.create({totals: {alignItems: 'flex-end'}});

@@ -69,7 +69,7 @@ export function SolveChart({unit, totals, onOpenDay}: SolveChartProps): ReactEle
           </View>
         )}
       </View>
-      <View style={styles.legend}>
+      <View style={[styles.legend, isEmpty && styles.invisible]}>
         <LegendEntry color={colors.primary} label={`${counts.correctCount} correct`} />
         <LegendEntry color={colors.primaryMuted} label={`${counts.missedCount} missed`} />
       </View>
@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
   columns: {position: 'absolute', inset: 0, flexDirection: 'row'},
   column: {flex: 1},
   legend: {flexDirection: 'row', justifyContent: 'center', gap: SPACING.lg, paddingTop: SPACING.md},
+  invisible: {opacity: 0},
   legendEntry: {flexDirection: 'row', alignItems: 'center', gap: 6},
   legendDot: {width: 10, height: 10, borderRadius: RADIUS.pill},
 });

@@ -5,7 +5,7 @@ import {Icon} from '../../components/Icon';
 import {isMastered, MASTERY_CORRECT_COUNT} from '../../domain/mastery';
 import {isNewlyMastered, type Grade} from '../../domain/studySession';
 import type {QuestionWithOptions} from '../../types/library';
-import {describeCorrectAnswer} from './describeCorrectAnswer';
+import {describeCorrectOption, listShortAnswers} from './describeAnswers';
 import {MasteryBurst} from './MasteryBurst';
 import {RESULT_ICON_SIZE, ResultPanel} from './ResultPanel';
 import type {QuestionActions} from './useQuestionActions';
@@ -29,8 +29,7 @@ function CorrectPanel({grade, actions}: GradePanelProps): ReactElement {
         tone="success"
         icon={<MasteryBurst size={RESULT_ICON_SIZE} />}
         title="Mastered!"
-        message={`${MASTERY_CORRECT_COUNT} correct answers. It moves to the end of your list.`}
-        answers={[]}
+        message={`That makes ${MASTERY_CORRECT_COUNT} correct answers`}
       >
         {nextButton}
       </ResultPanel>
@@ -46,7 +45,6 @@ function CorrectPanel({grade, actions}: GradePanelProps): ReactElement {
           ? 'Still mastered'
           : `${MASTERY_CORRECT_COUNT - grade.correctCount} more to master this question`
       }
-      answers={[]}
     >
       {nextButton}
     </ResultPanel>
@@ -61,11 +59,10 @@ function MissedPanel({question, grade, actions}: GradePanelProps): ReactElement 
       tone="error"
       icon={<Icon name="cancel" size={RESULT_ICON_SIZE} color="error" />}
       title={isTyped ? 'Not a match' : 'Missed'}
-      message="You can retry it at the end"
-      answers={[
-        ...(isTyped ? [{label: 'Your answer', text: typedAnswer}] : []),
-        describeCorrectAnswer(question),
-      ]}
+      message={
+        question.type === 'choice' ? describeCorrectOption(question) : 'You can retry it at the end'
+      }
+      answers={listShortAnswers(question, typedAnswer)}
     >
       {isTyped && (
         <Button variant="card" title="I was right" onPress={() => actions.overrideGrade(grade)} />

@@ -13,6 +13,8 @@ const PAPER_MARGIN = 6;
 
 interface QuestionImageProps {
   question: Question;
+  /** The least space around the card. */
+  margin: number;
   zoomsOnDoubleTap: boolean;
   /** Drawn over the image, in its frame. */
   children?: ReactNode;
@@ -21,6 +23,7 @@ interface QuestionImageProps {
 /** The question on a white card, as large as fits. It slides in when it mounts. */
 export function QuestionImage({
   question,
+  margin,
   zoomsOnDoubleTap,
   children,
 }: QuestionImageProps): ReactElement {
@@ -36,7 +39,7 @@ export function QuestionImage({
     <Animated.View style={[styles.fill, slideStyle]}>
       <ZoomableView
         contentSize={{width: question.imageWidth, height: question.imageHeight}}
-        padding={SPACING.lg + PAPER_MARGIN}
+        padding={margin + PAPER_MARGIN}
         zoomsOnDoubleTap={zoomsOnDoubleTap}
         testID="question-viewport"
       >

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {IconButton} from '../../components/IconButton';
@@ -45,6 +45,7 @@ function needsOptionButtons(question: QuestionWithOptions, window: Size): boolea
 
 export function QuestionStep({question, session, headerProps}: QuestionStepProps): ReactElement {
   const actions = useQuestionActions(question, session);
+  const [text, setText] = useState('');
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasOptionButtons = needsOptionButtons(question, useWindowDimensions());
   const grade = session.grades[question.id];
@@ -59,10 +60,15 @@ export function QuestionStep({question, session, headerProps}: QuestionStepProps
       return <GradePanel question={question} grade={grade} actions={actions} />;
     }
     if (isRevealed) {
-      return <RevealPanel question={question} actions={actions} />;
+      return <RevealPanel question={question} typedAnswer={text} actions={actions} />;
     }
     return question.type === 'short' ? (
-      <ShortAnswerPanel expectedAnswer={question.shortAnswer ?? ''} actions={actions} />
+      <ShortAnswerPanel
+        expectedAnswer={question.shortAnswer ?? ''}
+        text={text}
+        onChangeText={setText}
+        actions={actions}
+      />
     ) : (
       <ChoicePanel
         buttonOptions={hasOptionButtons ? question.options : []}
@@ -91,7 +97,11 @@ export function QuestionStep({question, session, headerProps}: QuestionStepProps
           />
         </View>
       )}
-      <QuestionImage question={question} zoomsOnDoubleTap={question.type === 'short'}>
+      <QuestionImage
+        question={question}
+        margin={isKeyboardVisible ? SPACING.xs : SPACING.lg}
+        zoomsOnDoubleTap={question.type === 'short'}
+      >
         <OptionRegions
           options={question.options}
           isRevealed={isRevealed || grade !== undefined}

@@ -22,7 +22,7 @@ interface ResultPanelProps {
   icon: ReactNode;
   title: string;
   message: string;
-  answers: LabeledAnswer[];
+  answers?: LabeledAnswer[];
   /** Buttons. */
   children: ReactNode;
 }
@@ -33,12 +33,16 @@ export function ResultPanel({
   icon,
   title,
   message,
-  answers,
+  answers = [],
   children,
 }: ResultPanelProps): ReactElement {
   const {colors} = useTheme();
   const maxHeight = useWindowDimensions().height * MAX_ANSWERS_HEIGHT_FRACTION;
-  const announcement = [title, ...answers.map(({label, text}) => `${label}: ${text}`)].join('. ');
+  const announcement = [
+    title,
+    message,
+    ...answers.map(({label, text}) => `${label}: ${text}`),
+  ].join('. ');
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
   return (
@@ -49,7 +53,12 @@ export function ResultPanel({
           <Text role="heading" variant="header" color={tone} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
-          <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {message}
           </Text>
         </View>

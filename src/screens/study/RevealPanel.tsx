@@ -3,21 +3,23 @@ import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import type {QuestionWithOptions} from '../../types/library';
-import {describeCorrectAnswer} from './describeCorrectAnswer';
+import {describeCorrectOption, listShortAnswers} from './describeAnswers';
 import {RESULT_ICON_SIZE, ResultPanel} from './ResultPanel';
 import type {QuestionActions} from './useQuestionActions';
 
 interface RevealPanelProps {
   question: QuestionWithOptions;
+  /** Text that was typed but not checked. */
+  typedAnswer: string;
   actions: QuestionActions;
 }
 
 /** After "Show answer": a short answer is self-graded, and a multiple choice ends uncounted. */
-export function RevealPanel({question, actions}: RevealPanelProps): ReactElement {
+export function RevealPanel({question, typedAnswer, actions}: RevealPanelProps): ReactElement {
   const panelProps = {
     tone: 'primary' as const,
     icon: <Icon name="lightbulb-circle" size={RESULT_ICON_SIZE} color="primary" />,
-    answers: [describeCorrectAnswer(question)],
+    answers: listShortAnswers(question, typedAnswer),
   };
 
   return question.type === 'short' ? (
@@ -36,7 +38,11 @@ export function RevealPanel({question, actions}: RevealPanelProps): ReactElement
       />
     </ResultPanel>
   ) : (
-    <ResultPanel {...panelProps} title="Answer shown" message="This one isn’t counted">
+    <ResultPanel
+      {...panelProps}
+      title="Shown, not counted"
+      message={describeCorrectOption(question)}
+    >
       <Button title="Next" onPress={actions.finishQuestion} />
     </ResultPanel>
   );

@@ -14,11 +14,17 @@ const MINIMUM_HEIGHT_FOR_BUTTONS = 640;
 
 interface ShortAnswerPanelProps {
   expectedAnswer: string;
+  text: string;
+  onChangeText(text: string): void;
   actions: QuestionActions;
 }
 
-export function ShortAnswerPanel({expectedAnswer, actions}: ShortAnswerPanelProps): ReactElement {
-  const [text, setText] = useState('');
+export function ShortAnswerPanel({
+  expectedAnswer,
+  text,
+  onChangeText,
+  actions,
+}: ShortAnswerPanelProps): ReactElement {
   const [hasSubmittedBlank, setHasSubmittedBlank] = useState(false);
   const isKeyboardVisible = useIsKeyboardVisible();
   const isWindowLow = useWindowDimensions().height < MINIMUM_HEIGHT_FOR_BUTTONS;
@@ -44,7 +50,7 @@ export function ShortAnswerPanel({expectedAnswer, actions}: ShortAnswerPanelProp
         value={text}
         error={hasSubmittedBlank ? 'Type an answer, or tap Show answer.' : null}
         onChangeText={changedText => {
-          setText(changedText);
+          onChangeText(changedText);
           setHasSubmittedBlank(false);
         }}
         onSubmitEditing={({nativeEvent}) => checkAnswer(nativeEvent.text)}

@@ -46,7 +46,7 @@ function describeSummary({correctCount, missedIds}: StudySummary) {
     icon: 'flag',
     tone: 'primary',
     title: 'Study finished',
-    message: `You got ${correctCount} of ${answeredCount}. Retry the rest while it’s fresh.`,
+    message: `You got ${correctCount} of ${answeredCount}. Try the rest again.`,
   } as const;
 }
 
