@@ -9,6 +9,7 @@ import {eraseBrowserStorage} from './adapters/browserStorage';
 import {createBrowserAdapters} from './adapters/createBrowserAdapters';
 import {ControlPanel} from './controls/ControlPanel';
 import {createFontScaleSetter} from './createFontScaleSetter';
+import {preventStrayClick} from './preventStrayClick';
 import type {LaunchOptions, PreviewApi} from './PreviewApi';
 
 /** Removes the options from the address, so that a reload does not apply them again. */
@@ -48,6 +49,7 @@ async function startPreview() {
       document.dispatchEvent(new Event('visibilitychange'));
     },
   };
+  document.addEventListener('touchend', preventStrayClick, {capture: true});
   renderControls(window.preview);
   createRoot(document.getElementById('root')!).render(<App adapters={adapters} />);
 }
