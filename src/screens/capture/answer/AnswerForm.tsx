@@ -113,7 +113,7 @@ export function AnswerForm({
             <ChoiceEditor store={store} image={image} onFieldFocus={onFieldFocus} />
           ) : (
             <>
-              <ImageCard imageSize={image}>
+              <ImageCard image={image}>
                 <ZoomableView contentSize={image} padding={IMAGE_PADDING} zoomsOnDoubleTap>
                   <CleanedImage base64={image.base64} />
                 </ZoomableView>

@@ -35,9 +35,11 @@ function getHint(options: OptionDraft[], selectedKey: number | null): string {
   if (unplacedIndex >= 0) {
     return `The image changed. Drag a new box around option ${unplacedIndex + 1}.`;
   }
-  return selectedKey === null
-    ? 'Drag a box around each option, then mark the correct one. Tap a box to resize it.'
-    : 'Drag the box to move it, or its corners to resize it. Pinch to zoom.';
+  if (selectedKey !== null) {
+    return 'Drag the box or its corners to adjust it. Tap outside it when you’re done.';
+  }
+  const tip = options.length === 0 ? 'Pinch to zoom.' : 'Tap a box to resize it.';
+  return `Drag a box around each option, then mark the correct one. ${tip}`;
 }
 
 export function ChoiceEditor({store, image, onFieldFocus}: ChoiceEditorProps): ReactElement {
@@ -62,7 +64,7 @@ export function ChoiceEditor({store, image, onFieldFocus}: ChoiceEditorProps): R
 
   return (
     <>
-      <ImageCard imageSize={image}>
+      <ImageCard image={image}>
         <OptionBoxEditor
           image={image}
           options={options}

@@ -2,6 +2,7 @@ import {Image} from 'expo-image';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
+import {Badge} from '../../../components/Badge';
 import {clampValue} from '../../../domain/clampValue';
 import {createStyleHook} from '../../../theme/createStyleHook';
 import {PAPER_COLORS, RADIUS, SPACING} from '../../../theme/tokens';
@@ -20,23 +21,31 @@ export interface AnswerImage extends Size {
   isFinal: boolean;
 }
 
-/** A white card of the height that shows `imageSize` at full width, within limits. */
-export function ImageCard({
-  imageSize,
-  children,
-}: {
-  imageSize: Size;
+interface ImageCardProps {
+  image: AnswerImage;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** A white card of the height that shows `image` at full width, within limits. */
+export function ImageCard({image, children}: ImageCardProps): ReactElement {
   const styles = useStyles();
   const window = useWindowDimensions();
   const imageWidth = window.width - 2 * (SPACING.lg + IMAGE_PADDING);
   const height = clampValue(
-    (imageWidth * imageSize.height) / imageSize.width + 2 * IMAGE_PADDING,
+    (imageWidth * image.height) / image.width + 2 * IMAGE_PADDING,
     MIN_CARD_HEIGHT,
     window.height * MAX_WINDOW_FRACTION,
   );
-  return <View style={[styles.card, {height}]}>{children}</View>;
+  return (
+    <View style={[styles.card, {height}]}>
+      {children}
+      {!image.isFinal && (
+        <View style={styles.status}>
+          <Badge label="Still cleaning…" />
+        </View>
+      )}
+    </View>
+  );
 }
 
 /** Fills its parent at full resolution, so that it stays sharp when zoomed. */
@@ -62,4 +71,5 @@ const useStyles = createStyleHook(({colors}) => ({
     borderRadius: RADIUS.card,
     backgroundColor: PAPER_COLORS.card,
   },
+  status: {position: 'absolute', right: SPACING.sm, bottom: SPACING.sm, pointerEvents: 'none'},
 }));

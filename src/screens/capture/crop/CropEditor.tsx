@@ -16,6 +16,7 @@ import {CropHandles} from './CropHandles';
 import {CropScene} from './CropScene';
 import {Magnifier} from './Magnifier';
 import {SavedRegions} from './SavedRegions';
+import {usePhotoPicture} from './usePhotoPicture';
 
 /** Leaves room for the handles, and keeps them clear of Android's edge gesture. */
 const PHOTO_PADDING = 20;
@@ -31,6 +32,7 @@ export function CropEditor({photo}: {photo: SkImage}): ReactElement {
     {padding: PHOTO_PADDING},
   );
   const {frame, transform} = zoom;
+  const picture = usePhotoPicture(photo);
   const corners = useSharedValue(crop.corners);
   const drag = useSharedValue<CropDrag | null>(null);
   const magnifiedPoint = useSharedValue<Point | null>(null);
@@ -66,7 +68,7 @@ export function CropEditor({photo}: {photo: SkImage}): ReactElement {
     },
   }).withTestId('crop-drag');
 
-  const sceneProps = {photo, quarterTurns, frame, corners};
+  const sceneProps = {picture, quarterTurns, frame, corners};
   return (
     <GestureDetector gesture={Gesture.Simultaneous(zoom.gesture, dragGesture)}>
       <View

@@ -1,4 +1,4 @@
-import {FilterMode, Group, Image, MipmapMode, Path, type SkImage} from '@shopify/react-native-skia';
+import {Group, Path, Picture, type SkPicture} from '@shopify/react-native-skia';
 import type {ReactElement} from 'react';
 import {useDerivedValue, type DerivedValue} from 'react-native-reanimated';
 
@@ -8,10 +8,9 @@ import {PAPER_COLORS} from '../../../theme/tokens';
 import type {Quad} from '../../../types/geometry';
 import {formatOutlines, toViewportQuad} from './cropPaths';
 
-const SAMPLING = {filter: FilterMode.Linear, mipmap: MipmapMode.Linear};
-
 export interface CropSceneProps {
-  photo: SkImage;
+  /** The photo, over the unit square. */
+  picture: SkPicture;
   quarterTurns: number;
   /** Where the rotated photo is drawn. */
   frame: DerivedValue<Frame>;
@@ -19,18 +18,17 @@ export interface CropSceneProps {
 }
 
 /** The photo, dimmed outside the crop's outline. */
-export function CropScene({photo, quarterTurns, frame, corners}: CropSceneProps): ReactElement {
-  const width = photo.width();
-  const height = photo.height();
-  const rotatedWidth = quarterTurns % 2 === 0 ? width : height;
-
+export function CropScene({picture, quarterTurns, frame, corners}: CropSceneProps): ReactElement {
   const photoTransform = useDerivedValue(() => {
-    const photoFrame = frame.get();
+    const {x, y, width, height} = frame.get();
     return [
-      {translateX: photoFrame.x + photoFrame.width / 2},
-      {translateY: photoFrame.y + photoFrame.height / 2},
+      {translateX: x + width / 2},
+      {translateY: y + height / 2},
+      {scaleX: width},
+      {scaleY: height},
       {rotate: (quarterTurns * Math.PI) / 2},
-      {scale: photoFrame.width / rotatedWidth},
+      {translateX: -0.5},
+      {translateY: -0.5},
     ];
   });
   const outline = useDerivedValue(() =>
@@ -43,14 +41,7 @@ export function CropScene({photo, quarterTurns, frame, corners}: CropSceneProps)
   return (
     <>
       <Group transform={photoTransform}>
-        <Image
-          image={photo}
-          x={-width / 2}
-          y={-height / 2}
-          width={width}
-          height={height}
-          sampling={SAMPLING}
-        />
+        <Picture picture={picture} />
       </Group>
       <Path path={surroundings} fillType="evenOdd" color={PAPER_COLORS.scrim} />
       <Path path={outline} style="stroke" strokeWidth={3.5} color={PAPER_COLORS.scrim} />

@@ -43,5 +43,5 @@ export function CropTools({disabled}: {disabled: boolean}): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
-  tool: {flexBasis: 72},
+  tool: {flexBasis: 64},
 });

@@ -1,5 +1,14 @@
 import {toContentPoint, toViewportPoint, type Frame} from '../../../components/zoom/zoomGeometry';
-import {clampPoint, getBoundingRect, getRectCorners, mapQuad} from '../../../domain/quad';
+import {
+  clampPoint,
+  CORNER_INDEXES,
+  getBoundingRect,
+  getDistance,
+  getEdge,
+  getRectCorners,
+  interpolatePoint,
+  mapQuad,
+} from '../../../domain/quad';
 import {
   createRegion,
   dragQuad,
@@ -15,7 +24,7 @@ import type {Point, Quad} from '../../../types/geometry';
 /** In viewport points on either side of the outline, which makes a 48-point target. */
 const HANDLE_REACH = 24;
 
-/** A box that covers more of the photo than this has no room to move, so a drag inside redraws it. */
+/** A box that covers more of the photo than this is redrawn by any drag that misses its handles. */
 const MAX_MOVABLE_AREA = 0.9;
 
 export interface CropDrag {
@@ -25,13 +34,21 @@ export interface CropDrag {
   handle: Handle | null;
 }
 
+function touchesDrawnHandle(outline: Quad, touch: Point): boolean {
+  'worklet';
+  const edgeMiddles = CORNER_INDEXES.map(index =>
+    interpolatePoint(...getEdge(outline, index), 0.5),
+  );
+  return [...outline, ...edgeMiddles].some(point => getDistance(point, touch) <= HANDLE_REACH);
+}
+
 /** `touch` is in viewport points, and `frame` is the photo's. */
 export function beginCropDrag(mode: CropMode, corners: Quad, frame: Frame, touch: Point): CropDrag {
   'worklet';
   const outline = mapQuad(corners, corner => toViewportPoint(frame, corner));
   let handle = findHandle(outline, touch, HANDLE_REACH);
   const {w, h} = getBoundingRect(corners);
-  if (handle?.kind === 'body' && w * h > MAX_MOVABLE_AREA) {
+  if (w * h > MAX_MOVABLE_AREA && !touchesDrawnHandle(outline, touch)) {
     handle = null;
   }
   if (handle === null && mode === 'corners') {

@@ -41,7 +41,7 @@ export function useLeaveConfirmation(hasPhoto: boolean): void {
 function confirmLeaving(photoCount: number, savedCount: number): Promise<boolean> {
   const savedQuestions = `${formatCount(savedCount, 'question')} that you saved`;
   return requestConfirmation({
-    title: `Discard ${formatCount(photoCount, 'photo')}?`,
+    title: photoCount === 1 ? 'Discard this photo?' : `Discard ${photoCount} photos?`,
     message:
       savedCount === 0
         ? 'Nothing has been saved yet.'

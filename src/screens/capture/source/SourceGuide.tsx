@@ -21,8 +21,8 @@ const GUIDES: Record<CaptureTarget['kind'], Guide> = {
   newQuestion: {
     title: 'Photograph the page',
     tips: [
-      {icon: 'crop', text: 'One photo covers every question on it.'},
-      {icon: 'auto-fix-high', text: 'Shadows and handwriting come off.'},
+      {icon: 'crop', text: 'Crop many questions from one photo.'},
+      {icon: 'auto-fix-high', text: 'Shadows and pen marks come off.'},
       {icon: 'collections', text: `Pick up to ${MAX_PHOTO_COUNT} photos at once.`},
     ],
   },

@@ -1,0 +1,61 @@
+import fc from 'fast-check';
+
+import {
+  approximate,
+  createPointArbitrary,
+  PROPERTY_OPTIONS,
+  rectArbitrary,
+} from '../../../../test/support/geometryArbitraries';
+import {getRectCorners} from '../../../domain/quad';
+import {WHOLE_IMAGE} from '../../../domain/suggestRegion';
+import type {CropMode} from '../../../stores/captureStore';
+import type {Point, Quad} from '../../../types/geometry';
+import {beginCropDrag, computeDraggedCorners} from './cropDrag';
+
+const FRAME = {x: 0, y: 0, width: 400, height: 400};
+const BOX = getRectCorners({x: 0.25, y: 0.25, w: 0.5, h: 0.25});
+
+function dragCrop(mode: CropMode, corners: Quad, start: Point, end: Point) {
+  return computeDraggedCorners(beginCropDrag(mode, corners, FRAME, start), FRAME, start, end);
+}
+
+test('a handle moves by the displacement of a finger that is beside it', () => {
+  expect(dragCrop('box', BOX, {x: 315, y: 210}, {x: 355, y: 250})).toEqual(
+    approximate(getRectCorners({x: 0.25, y: 0.25, w: 0.6, h: 0.35})),
+  );
+});
+
+test('no touch makes the crop jump', () => {
+  const modeArbitrary = fc.constantFrom<CropMode>('box', 'corners');
+
+  fc.assert(
+    fc.property(modeArbitrary, rectArbitrary, createPointArbitrary(0, 400), (mode, rect, touch) => {
+      const corners = getRectCorners(rect);
+
+      expect(dragCrop(mode, corners, touch, touch) ?? corners).toEqual(approximate(corners));
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('a drag outside the box draws a new one', () => {
+  expect(dragCrop('box', BOX, {x: 100, y: 300}, {x: 200, y: 400})).toEqual(
+    getRectCorners({x: 0.25, y: 0.75, w: 0.25, h: 0.25}),
+  );
+});
+
+test('a drag inside a box around the whole photo draws a new one', () => {
+  expect(dragCrop('box', WHOLE_IMAGE, {x: 100, y: 100}, {x: 300, y: 200})).toEqual(BOX);
+});
+
+test('a question at the very top of an uncropped photo can be drawn around', () => {
+  expect(dragCrop('box', WHOLE_IMAGE, {x: 50, y: 10}, {x: 350, y: 110})).toEqual(
+    approximate(getRectCorners({x: 0.125, y: 0.025, w: 0.75, h: 0.25})),
+  );
+});
+
+test('a drag far from the quad moves its nearest corner', () => {
+  expect(dragCrop('corners', BOX, {x: 20, y: 20}, {x: 60, y: 20})).toEqual(
+    approximate([{x: 0.35, y: 0.25}, ...BOX.slice(1)]),
+  );
+});

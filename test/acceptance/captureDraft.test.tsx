@@ -1,0 +1,148 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import type {SkImage} from '@shopify/react-native-skia';
+import {BackHandler} from 'react-native';
+
+import * as codec from '../../src/imaging/codec';
+import {useCaptureStore} from '../../src/stores/captureStore';
+import {
+  blockMethod,
+  continueToAnswer,
+  dragDiagonal,
+  loadSavedQuestions,
+  openAnswer,
+  openCrop,
+  pressControl,
+  typeText,
+  waitForText,
+} from '../support/captureFlow';
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Opens Answer with the answer "42" while the model is still running. */
+async function openAnswerBeforeMask() {
+  const context = await openCrop();
+  const finishModel = blockMethod(context.inferenceRuntime, 'runCleanUpModel');
+  await continueToAnswer();
+  typeText('Correct answer', '42');
+  return {context, finishModel};
+}
+
+test('going back to change the crop keeps the answer', async () => {
+  await openAnswer();
+  typeText('Correct answer', 'Osmosis');
+
+  await pressControl('Back');
+  await pressControl('Back');
+  await dragDiagonal('crop', {x: 0.1, y: 0.1, w: 0.8, h: 0.4});
+  await continueToAnswer();
+
+  expect(screen.getByLabelText('Correct answer')).toHaveDisplayValue('Osmosis');
+});
+
+test('"Keep editing" stays in the flow', async () => {
+  await openCrop();
+
+  await pressControl('Close');
+  await pressControl('Keep editing');
+
+  expect(await screen.findByRole('button', {name: 'Confirm'})).toBeOnTheScreen();
+});
+
+test('the system back button asks before discarding the photo', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openCrop();
+  await waitForText('Confirm');
+
+  const [, pressBackButton] = addListener.mock.calls[0]!;
+  act(() => void pressBackButton({type: 'hardwareBackPress', timeStamp: 0}));
+
+  await waitForText('Discard this photo?');
+});
+
+test('closing straight after a save does not ask', async () => {
+  await openAnswer();
+  typeText('Correct answer', '42');
+  await pressControl('Save and crop next');
+  await waitForText('1 saved');
+
+  await pressControl('Close');
+
+  expect(await screen.findByText('0 correct')).toBeOnTheScreen();
+});
+
+test('Save waits for the mask', async () => {
+  const {context, finishModel} = await openAnswerBeforeMask();
+
+  await pressControl('Save');
+  expect(await loadSavedQuestions(context)).toEqual([]);
+  await finishModel();
+
+  await waitForText('0 correct');
+  expect(await loadSavedQuestions(context)).toMatchObject([{maskUri: expect.any(String)}]);
+});
+
+test('a question is saved without a mask when the model fails', async () => {
+  const context = await openCrop();
+  context.device.failsInference = true;
+  await continueToAnswer();
+
+  typeText('Correct answer', '42');
+  await pressControl('Save');
+
+  await waitForText('0 correct');
+  expect(await loadSavedQuestions(context)).toMatchObject([{maskUri: null}]);
+});
+
+test('repeated taps on both save buttons store one question', async () => {
+  const context = await openAnswer();
+  typeText('Correct answer', '42');
+
+  const buttons = ['Save', 'Save', 'Save and crop next'].map(name =>
+    screen.getByRole('button', {name}),
+  );
+  await act(async () => buttons.forEach(button => fireEvent.press(button)));
+
+  await waitForText('0 correct');
+  expect(await loadSavedQuestions(context)).toHaveLength(1);
+  expect(context.fileStorage.listFilePaths('/data/images')).toHaveLength(4);
+});
+
+test('going back during a save is ignored', async () => {
+  const {finishModel} = await openAnswerBeforeMask();
+  await pressControl('Save');
+
+  await pressControl('Back');
+
+  expect(screen.getByLabelText('Correct answer')).toBeOnTheScreen();
+  await finishModel();
+  await waitForText('0 correct');
+});
+
+test('a full disk is explained, and the same draft can be saved afterwards', async () => {
+  const context = await openAnswer();
+  typeText('Correct answer', '42');
+  context.device.isDiskFull = true;
+
+  await pressControl('Save');
+  await waitForText(/storage is full/);
+  context.device.isDiskFull = false;
+  await pressControl('OK');
+  await pressControl('Save');
+
+  await waitForText('0 correct');
+  expect(await loadSavedQuestions(context)).toMatchObject([{shortAnswer: '42'}]);
+});
+
+test('finishing disposes the photo and the analysis', async () => {
+  const decodeImage = jest.spyOn(codec, 'decodeImage');
+  await openAnswer();
+  const disposePhoto = jest.spyOn(decodeImage.mock.results[0]!.value as SkImage, 'dispose');
+  const disposeJob = jest.spyOn(useCaptureStore.getState().question!.job, 'dispose');
+
+  typeText('Correct answer', '42');
+  await pressControl('Save');
+
+  await waitForText('0 correct');
+  await waitFor(() => expect(disposePhoto).toHaveBeenCalledTimes(1));
+  expect(disposeJob).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,104 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {AppState} from 'react-native';
+
+import {
+  continueToAnswer,
+  openCrop,
+  openSource,
+  pressControl,
+  typeText,
+  waitForText,
+} from '../support/captureFlow';
+import {createTestPhoto} from '../support/createTestPhoto';
+
+const DAMAGED_FILE = new Uint8Array([1, 2, 3, 4]);
+
+test('a refused camera prompt explains why and opens the system settings', async () => {
+  const context = await openSource({permissionPromptResponse: 'denied'});
+
+  await pressControl('Camera');
+  await waitForText('Camera access is off');
+  await pressControl('Open settings');
+
+  expect(context.permissions.openedSettingsPages).toEqual(['application']);
+});
+
+test('the camera is offered again on returning with the permission granted', async () => {
+  const context = await openSource({cameraPermission: 'denied'});
+  await waitForText('Camera access is off');
+
+  context.device.cameraPermission = 'granted';
+  const [, notifyListener] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+  await act(async () => notifyListener('active'));
+
+  expect(screen.getByRole('button', {name: 'Camera'})).toBeOnTheScreen();
+});
+
+test('a device without a camera is offered the gallery', async () => {
+  await openSource({hasCamera: false});
+
+  await pressControl('Camera');
+
+  await waitForText('No camera available');
+  expect(screen.getByRole('button', {name: 'Gallery'})).toBeOnTheScreen();
+});
+
+test('a cancelled pick stays on Source', async () => {
+  await openSource();
+
+  await pressControl('Gallery');
+
+  expect(screen.getByText('Photograph the page')).toBeOnTheScreen();
+});
+
+test('saving moves on to the next picked photo', async () => {
+  await openCrop([createTestPhoto(), createTestPhoto()]);
+  await continueToAnswer();
+
+  typeText('Correct answer', '42');
+  await pressControl('Save, next photo');
+
+  await waitForText('Photo 2 of 2 · 1 saved');
+});
+
+test('a photo can be skipped', async () => {
+  await openCrop([createTestPhoto(), createTestPhoto()]);
+
+  await pressControl('Skip photo');
+
+  await waitForText('Photo 2 of 2');
+});
+
+test('a damaged file is explained, and the photos after it remain', async () => {
+  await openCrop([DAMAGED_FILE, createTestPhoto()]);
+  await waitForText(/damaged or isn’t an image/);
+
+  await pressControl('Next photo');
+
+  expect(await screen.findByRole('img', {name: /^Photo to crop/})).toBeOnTheScreen();
+});
+
+test('another photo is taken without leaving the flow', async () => {
+  const context = await openCrop();
+  await continueToAnswer();
+  typeText('Correct answer', '42');
+  await pressControl('Save and crop next');
+  await waitForText('1 saved');
+
+  context.script.filesToPick.push(createTestPhoto());
+  await pressControl('New photo');
+  await pressControl('Camera');
+
+  expect(await screen.findByRole('img', {name: /0 questions saved from it/})).toBeOnTheScreen();
+});
+
+test('leaving deletes the picked files, opened or not', async () => {
+  const context = await openCrop([createTestPhoto(), createTestPhoto(), createTestPhoto()]);
+  await waitForText('Photo 1 of 3');
+
+  await pressControl('Close');
+  await waitForText('Discard 3 photos?');
+  await pressControl('Discard');
+
+  await waitFor(() => expect(context.fileStorage.listFilePaths('/cache')).toEqual([]));
+});

@@ -1,0 +1,136 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {State} from 'react-native-gesture-handler';
+import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
+
+import {getFittedFrame, toViewportPoint} from '../../src/components/zoom/zoomGeometry';
+import {loadQuestions, loadScopeQuestions} from '../../src/services/questions';
+import type {NormalizedRect, Size} from '../../src/types/geometry';
+import type {QuestionWithOptions} from '../../src/types/library';
+import {createTestContext, type TestContext} from './createTestContext';
+import {createTestPhoto} from './createTestPhoto';
+import {addNote} from './libraryBuilders';
+import {renderApp} from './renderApp';
+
+/** Image work runs on the CPU here, and the model in WebAssembly. */
+export const IMAGING_TIMEOUT = {timeout: 30_000};
+
+const PHOTO_SIZE: Size = {width: 320, height: 240};
+const VIEWPORT_SIZE: Size = {width: 400, height: 400};
+
+const EDITORS = {
+  crop: {name: /^Photo to crop/, gestureId: 'crop-drag', padding: 20},
+  clean: {name: 'Cleaned question', gestureId: 'clean-up-stroke', padding: 16},
+  options: {name: 'Question with option boxes', gestureId: 'option-drag', padding: 12},
+};
+
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  const control = await screen.findByRole(role, {name, disabled: false}, IMAGING_TIMEOUT);
+  await act(async () => fireEvent.press(control));
+}
+
+export async function waitForText(text: string | RegExp): Promise<void> {
+  await screen.findByText(text, undefined, IMAGING_TIMEOUT);
+}
+
+export function typeText(label: string, text: string): void {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+/** Renders the app on `context`, and opens the note "Midterm" of the subject "Biology". */
+export async function openMidterm(context: TestContext): Promise<void> {
+  await renderApp(context);
+  await pressControl(/^Biology/);
+  await pressControl(/^Midterm/);
+}
+
+/** Opens Source for an empty note. */
+export async function openSource(
+  device?: Parameters<typeof createTestContext>[0],
+): Promise<TestContext> {
+  const context = await createTestContext(device);
+  await addNote(context);
+  await openMidterm(context);
+  await pressControl('Add Question');
+  return context;
+}
+
+export async function openCrop(photos = [createTestPhoto()]): Promise<TestContext> {
+  const context = await openSource();
+  context.script.filesToPick.push(...photos);
+  await pressControl('Gallery');
+  return context;
+}
+
+export async function continueToAnswer(): Promise<void> {
+  await pressControl('Confirm');
+  await pressControl('Next');
+  await waitForText('Multiple choice');
+}
+
+export async function openAnswer(): Promise<TestContext> {
+  const context = await openCrop();
+  await continueToAnswer();
+  return context;
+}
+
+/** Drags along the diagonal of `rect`, which is in fractions of the editor's image. */
+export async function dragDiagonal(
+  editor: keyof typeof EDITORS,
+  {x, y, w, h}: NormalizedRect,
+  contentSize = PHOTO_SIZE,
+): Promise<void> {
+  const {name, gestureId, padding} = EDITORS[editor];
+  const viewport = await screen.findByRole('img', {name}, IMAGING_TIMEOUT);
+  fireEvent(viewport, 'layout', {nativeEvent: {layout: VIEWPORT_SIZE}});
+  await waitForAnimationFrames();
+
+  const frame = getFittedFrame({viewportSize: VIEWPORT_SIZE, contentSize, padding, maxScale: 1});
+  const start = toViewportPoint(frame, {x, y});
+  const end = toViewportPoint(frame, {x: x + w, y: y + h});
+  fireGestureHandler(getByGestureTestId(gestureId), [
+    {state: State.BEGAN, ...start},
+    {state: State.ACTIVE, ...start},
+    {state: State.ACTIVE, ...end},
+    {state: State.END, ...end},
+  ]);
+  await waitForAnimationFrames();
+}
+
+/** Lets derived values and gesture handlers follow the last render. */
+function waitForAnimationFrames(): Promise<void> {
+  return act(() => new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve, 20))));
+}
+
+export async function drawOptionBoxes(count: number): Promise<void> {
+  for (let index = 0; index < count; index++) {
+    await dragDiagonal('options', {x: 0.1, y: index / count, w: 0.6, h: 0.8 / count});
+  }
+}
+
+export function waitForLabels(expected: string[]): Promise<void> {
+  return waitFor(() => {
+    const fields = screen.getAllByLabelText(/^Option \d+ label$/);
+    expect(fields.map(field => field.props.value)).toEqual(expected);
+    expect(screen.queryByPlaceholderText('Reading…')).toBeNull();
+  }, IMAGING_TIMEOUT);
+}
+
+export async function loadSavedQuestions(context: TestContext): Promise<QuestionWithOptions[]> {
+  const summaries = await loadScopeQuestions(context, {kind: 'all'});
+  return loadQuestions(
+    context,
+    summaries.map(summary => summary.id),
+  );
+}
+
+/** Delays every later call of the async method `name` until the returned function is called. */
+export function blockMethod<Name extends string>(
+  target: Record<Name, (...parameters: never[]) => Promise<unknown>>,
+  name: Name,
+): () => Promise<void> {
+  const original = target[name];
+  let unblock: () => void;
+  const barrier = new Promise<void>(resolve => (unblock = resolve));
+  target[name] = (...parameters) => barrier.then(() => original(...parameters));
+  return () => act(async () => unblock());
+}
