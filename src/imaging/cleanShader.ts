@@ -14,6 +14,9 @@ export interface ShaderConstants {
   showsTint: boolean;
 }
 
+/** The Restore brush shows every mark that is darker than the paper's grain, up to this. */
+const MAX_RESTORE_WHITE_POINT = 0.96;
+
 export const CLEAN_SHADER = `
 uniform shader page;
 uniform shader background;
@@ -22,8 +25,9 @@ uniform shader figures;
 uniform shader mask;
 
 uniform float blackPoint;
-uniform float markWhitePoint;
 uniform float paperWhitePoint;
+uniform float markWhitePoint;
+uniform float printWhitePoint;
 // The rest are 0 or 1.
 uniform float cleansBackground;
 uniform float removesHandwriting;
@@ -34,12 +38,14 @@ uniform float showsTint;
 
 // Ranges of the model's probabilities over which each decision fades in.
 const vec2 PRINT_RANGE = vec2(0.2, 0.5);
+const vec2 CERTAIN_PRINT_RANGE = vec2(0.7, 0.95);
 const vec2 HANDWRITING_RANGE = vec2(0.2, 0.5);
 
 const vec3 LUMINANCE_WEIGHTS = vec3(0.299, 0.587, 0.114);
 const vec3 TINT = vec3(0.96, 0.55, 0.5);
 // Added to both sides of a division, so that noise is not amplified where the paper is near black.
 const float NOISE_FLOOR = 0.03;
+const vec2 WRITABLE_RANGE = vec2(0.4, 0.55);
 const float FIGURE_WHITE_POINT = 0.94;
 const float MAX_FIGURE_BLACK_POINT = 0.08;
 
@@ -68,21 +74,23 @@ vec3 applyTone(vec3 ratio, float whitePoint, float figure) {
 }
 
 vec3 shadePixel(vec2 position, vec3 ratio, vec3 paperColor, vec3 probabilities) {
+  float figure = figures.eval(position).r;
+  // What lies under a mark: shading in a figure, where a white gap would still be legible.
+  vec3 blank = mix(vec3(1), (background.eval(position).rgb + NOISE_FLOOR) / paperColor, figure);
+
+  // Nobody writes on a dark fill, and a photograph's texture can pass for handwriting.
+  float isWritable = fadeIn(WRITABLE_RANGE, dot(blank, LUMINANCE_WEIGHTS));
   float print = fadeIn(PRINT_RANGE, probabilities.g);
-  float handwriting = fadeIn(HANDWRITING_RANGE, probabilities.r) * (1 - print);
+  float handwriting = fadeIn(HANDWRITING_RANGE, probabilities.r) * (1 - print) * isWritable;
   float removal = handwriting * removesHandwriting;
   float mark = max(print, handwriting - removal);
-  float figure = figures.eval(position).r;
-
-  // Handwriting on light shading gives way to the shading. A white gap would still be legible.
-  vec3 shading = (background.eval(position).rgb + NOISE_FLOOR) / paperColor;
-  float isLightShading = figure * smoothstep(0.4, 0.55, dot(shading, LUMINANCE_WEIGHTS));
-  vec3 blank = mix(vec3(1), shading, isLightShading);
   vec3 keptRatio = mix(ratio, blank, removal);
 
   vec3 result;
   if (cleansBackground == 1) {
-    result = applyTone(keptRatio, mix(paperWhitePoint, markWhitePoint, mark), figure);
+    float whitePoint = mix(paperWhitePoint, markWhitePoint, mark);
+    whitePoint = mix(whitePoint, printWhitePoint, fadeIn(CERTAIN_PRINT_RANGE, probabilities.g));
+    result = applyTone(keptRatio, whitePoint, figure);
   } else {
     result = saturate(keptRatio * paperColor - NOISE_FLOOR);
     result = mix(result, invertLightness(result), isInverted);
@@ -100,7 +108,8 @@ vec4 main(vec2 position) {
   vec3 probabilities = erasesAll == 1 ? vec3(0) : mask.eval(position).rgb;
 
   // Most of a page is blank, and skipping it there makes a CPU surface three times as fast.
-  bool isBlank = dot(ratio, LUMINANCE_WEIGHTS) * cleansBackground >= max(markWhitePoint, FIGURE_WHITE_POINT);
+  float blankLevel = max(printWhitePoint, FIGURE_WHITE_POINT);
+  bool isBlank = cleansBackground == 1 && dot(ratio, LUMINANCE_WEIGHTS) >= blankLevel;
   return vec4(isBlank ? vec3(1) : shadePixel(position, ratio, paperColor, probabilities), 1);
 }`;
 
@@ -112,12 +121,15 @@ export function getCleanUniforms(
 ): number[] {
   'worklet';
   const curve = computeToneCurve(levels, settings.threshold);
-  let whitePoints = [curve.whitePoint, curve.whitePoint];
+  let whitePoints = [curve.whitePoint, curve.whitePoint, curve.whitePoint];
   if (mode === 'restore') {
-    const whitePoint = Math.max(curve.markWhitePoint, Math.min(levels.grain, 0.96));
-    whitePoints = [whitePoint, whitePoint];
+    const whitePoint = Math.max(
+      curve.printWhitePoint,
+      Math.min(levels.grain, MAX_RESTORE_WHITE_POINT),
+    );
+    whitePoints = [whitePoint, whitePoint, whitePoint];
   } else if (hasMask) {
-    whitePoints = [curve.markWhitePoint, curve.paperWhitePoint];
+    whitePoints = [curve.paperWhitePoint, curve.whitePoint, curve.printWhitePoint];
   }
   const flags = [
     settings.cleansBackground,

@@ -66,6 +66,16 @@ describe('decodeImage', () => {
     expect(getImageSize(decodeImage(imaging, base64))).toEqual({width: 4096, height: 32});
   });
 
+  it('keeps a one-pixel line visible at a quarter of the size', () => {
+    const line = printRect({x: 400, y: 0, width: 1, height: 80}, 'black');
+    const page = drawPage([line], {size: {width: 800, height: 80}, paperColor: 'white'});
+
+    const image = decodeImage(imaging, encodeJpeg(page), 200);
+
+    expect(image.width()).toBe(200);
+    expect(measureRegion(image).darkest).toBeLessThan(225);
+  });
+
   it('refuses more than 120 megapixels before it decodes them', () => {
     const jpeg = Buffer.from(encodeJpeg(drawPage([])), 'base64');
     const frameHeaderOffset = jpeg.indexOf('ffc0', 0, 'hex');

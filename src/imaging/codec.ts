@@ -14,8 +14,12 @@ const JPEG_QUALITY = 85;
 const HEIF_SIGNATURE = /^[^]{4}ftyp(hei|hev|mif1|msf1)/;
 const HEIF_SIGNATURE_BASE64_LENGTH = 16;
 
-/** Decodes a file to an upright, opaque image of at most 4096 px a side. */
-export function decodeImage(imaging: ImagingContext, base64: string): SkImage {
+/** Decodes a file to an upright, opaque image of at most `maxLongEdge` px a side. */
+export function decodeImage(
+  imaging: ImagingContext,
+  base64: string,
+  maxLongEdge = MAX_PHOTO_EDGE,
+): SkImage {
   return consumeImage(openImage(imaging, base64), image => {
     const size = getImageSize(image);
     if (size.width * size.height > MAX_MEGAPIXELS * 1e6) {
@@ -27,7 +31,7 @@ export function decodeImage(imaging: ImagingContext, base64: string): SkImage {
     if (image.readPixels(0, 0, getRgbaInfo({width: 1, height: 1})) === null) {
       throw createDecodeError(base64);
     }
-    return resizeImage(imaging, image, capLongEdge(size, MAX_PHOTO_EDGE));
+    return resizeImage(imaging, image, capLongEdge(size, maxLongEdge));
   });
 }
 

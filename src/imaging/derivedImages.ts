@@ -3,7 +3,7 @@ import type {NormalizedRect} from '../types/geometry';
 import {encodeJpeg} from './codec';
 import {getImageSize, shrinkSize} from './imageSize';
 import type {ImagingContext} from './ImagingContext';
-import {consumeImage, drawScaledImage, renderImage, resizeImage} from './renderImage';
+import {consumeImage, drawScaledImage, renderImage} from './renderImage';
 import {CLIP_INTERSECT} from './skiaConstants';
 
 export const THUMBNAIL_ASPECT_RATIO = 3;
@@ -24,16 +24,6 @@ export function createThumbnailJpeg(imaging: ImagingContext, image: SkImage): st
     drawScaledImage(canvas, image, contentSize);
   });
   return consumeImage(thumbnail, encodeJpeg);
-}
-
-/** Returns a base64 JPEG of `image`, no wider than `maxWidth`. */
-export function createResizedJpeg(
-  imaging: ImagingContext,
-  image: SkImage,
-  maxWidth: number,
-): string {
-  const size = shrinkSize(getImageSize(image), maxWidth / image.width());
-  return consumeImage(resizeImage(imaging, image, size), encodeJpeg);
 }
 
 /** Returns a base64 JPEG of `rect` inside a white margin, for text recognition. */

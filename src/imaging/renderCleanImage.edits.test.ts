@@ -144,6 +144,15 @@ describe('the mask', () => {
     expect(measureRegion(image, shading).lightest).toBeLessThan(190);
   });
 
+  it('keeps all of a pale fill that the model marked only half of', async () => {
+    const shading = {x: 80, y: 170, width: 320, height: 120};
+    const page = drawPage([printQuestion(), printRect(shading, '#C0B9A9')]);
+
+    const image = await cleanPage(page, {mask: drawMask(PRINTED_FILL, {...shading, width: 160})});
+
+    expect(measureRegion(image, shading).lightest).toBeLessThan(245);
+  });
+
   it('replaces handwriting on shading with the shading', async () => {
     const shading = {x: 80, y: 170, width: 320, height: 120};
     const page = drawPage([printQuestion(), printRect(shading, '#AAA596'), printRect(MARK_RECT)]);

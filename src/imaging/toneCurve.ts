@@ -3,10 +3,10 @@ import type {Levels} from './analysis/measureLevels';
 /** Brightnesses relative to the local paper, at which the output turns black or white. */
 export interface ToneCurve {
   blackPoint: number;
-  /** Applies when there is no mask. */
+  /** Applies without a mask, and where the model sees a mark to keep. */
   whitePoint: number;
-  /** Applies where the model sees a mark to keep: high, so that faint print survives. */
-  markWhitePoint: number;
+  /** Applies where the model is sure of print: high, so that faint print survives. */
+  printWhitePoint: number;
   /** Applies where the model sees bare paper: low, so that only a dark mark overrules it. */
   paperWhitePoint: number;
 }
@@ -26,7 +26,7 @@ export function computeToneCurve({ink, grain}: Levels, threshold: number): ToneC
   return {
     blackPoint: ink + darkening * 0.35 * contrast,
     whitePoint: adjustWhitePoint(whitePoint),
-    markWhitePoint: adjustWhitePoint(Math.max(whitePoint, Math.min(grain, 1 - 0.12 * contrast))),
+    printWhitePoint: adjustWhitePoint(Math.max(whitePoint, Math.min(grain, 1 - 0.12 * contrast))),
     paperWhitePoint: adjustWhitePoint(ink + 0.35 * contrast),
   };
 }

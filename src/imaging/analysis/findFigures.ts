@@ -14,7 +14,7 @@ import {
   type Grid,
 } from './grid';
 import {inpaintGrid} from './inpaintGrid';
-import {dilateGrid, erodeGrid} from './morphology';
+import {dilateGrid, erodeGrid, findSmoothCells} from './morphology';
 import {findRegions, markRegions} from './regions';
 import {MASK_FILL_CHANNEL, MASK_PRINT_CHANNEL} from './segmentHandwriting';
 
@@ -26,7 +26,12 @@ export interface Figures {
 }
 
 const MIN_FILL_PROBABILITY = 0.5;
-const MIN_MEAN_PRINT_PROBABILITY = 0.25;
+const MIN_FLAT_FILL_PROBABILITY = 0.3;
+/** Strict, so that even the edge of pale shading divides two flat areas. */
+const MIN_FLAT_RATIO = 0.95;
+/** Either mean confirms a dark region. Text on a stain reaches neither. */
+const MIN_MEAN_FILL_PROBABILITY = 0.2;
+const MIN_MEAN_PRINT_PROBABILITY = 0.7;
 /** A dark region with more of its cells on the crop's border is a strip of desk. */
 const MAX_BORDER_FRACTION = 0.25;
 /** A smaller region is a bold glyph or a bullet, which is toned as text. */
@@ -43,8 +48,11 @@ const FIGURE_GAP_RADIUS = 4;
 export function findFigures(background: RgbaImage, mask: RgbaImage | null): Figures {
   const channels = [0, 1, 2].map(channel => extractChannel(background, channel));
   const luminance = createGrid(background, index => getLuminance(background.pixels, index) / 255);
-  const modelFills = mask === null ? markRegions(background, []) : findModelFills(mask);
-  const paperCells = subtractCells(findPaperCells(channels, luminance), dilateGrid(modelFills, 1));
+  const modelFills = mask === null ? markRegions(background, []) : findModelFills(mask, luminance);
+  const paperCells = subtractCells(
+    findPaperCells(channels, luminance),
+    dilateGrid(modelFills, FIGURE_MARGIN),
+  );
   const paper = channels.map(channel => inpaintGrid(channel, paperCells));
 
   const darkCells = findDarkCells(channels, paper, paperCells);
@@ -62,22 +70,35 @@ export function findFigures(background: RgbaImage, mask: RgbaImage | null): Figu
   };
 }
 
-function findModelFills(mask: RgbaImage): Grid {
-  const {values} = extractChannel(mask, MASK_FILL_CHANNEL);
-  return markCells(mask, index => values[index]! > MIN_FILL_PROBABILITY);
+/** The model often marks only part of a wide fill, so each flat area is decided as a whole. */
+function findModelFills(mask: RgbaImage, luminance: Grid): Grid {
+  const fill = extractChannel(mask, MASK_FILL_CHANNEL);
+  const flatCells = findSmoothCells(luminance, MIN_FLAT_RATIO);
+  const flatFills = findRegions(flatCells).filter(
+    region => computeMean(fill, region) >= MIN_FLAT_FILL_PROBABILITY,
+  );
+  const likelyFills = markCells(fill, index => fill.values[index]! > MIN_FILL_PROBABILITY);
+  return uniteCells(markRegions(fill, flatFills), subtractCells(likelyFills, flatCells));
 }
 
-/** Drops the desk, and whatever the model sees little print in: stains, wrinkles and scribbles. */
+/** Drops the desk, and whatever the model does not confirm: stains, wrinkles and scribbles. */
 function selectPrintedRegions(cells: Grid, mask: RgbaImage | null): Grid {
-  const print = mask && extractChannel(mask, MASK_PRINT_CHANNEL);
-  const regions = findRegions(cells).filter(region => {
-    const borderCellCount = region.filter(index => isOnBorder(cells, index)).length;
-    return (
-      borderCellCount <= MAX_BORDER_FRACTION * region.length &&
-      (print === null || computeMean(print, region) >= MIN_MEAN_PRINT_PROBABILITY)
-    );
-  });
-  return markRegions(cells, regions);
+  const regions = findRegions(cells).filter(
+    region =>
+      region.filter(index => isOnBorder(cells, index)).length <=
+      MAX_BORDER_FRACTION * region.length,
+  );
+  if (mask === null) {
+    return markRegions(cells, regions);
+  }
+  const fill = extractChannel(mask, MASK_FILL_CHANNEL);
+  const print = extractChannel(mask, MASK_PRINT_CHANNEL);
+  const confirmedRegions = regions.filter(
+    region =>
+      computeMean(fill, region) >= MIN_MEAN_FILL_PROBABILITY ||
+      computeMean(print, region) >= MIN_MEAN_PRINT_PROBABILITY,
+  );
+  return markRegions(cells, confirmedRegions);
 }
 
 function growFigures(inkedCells: Grid): Grid {

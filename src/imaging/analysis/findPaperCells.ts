@@ -1,8 +1,8 @@
-import {computeMean, isOnBorder, markCells, type Grid} from './grid';
-import {dilateGrid, erodeGrid} from './morphology';
+import {computeMean, isOnBorder, type Grid} from './grid';
+import {findSmoothCells} from './morphology';
 import {findRegions, markRegions} from './regions';
 
-/** The darkest cell of a 3×3 block, relative to the brightest, that still counts as smooth. */
+/** Lenient, so that wrinkles and soft shadows do not divide the page. */
 const MIN_SMOOTH_RATIO = 0.86;
 /** As a fraction of all cells. */
 const MIN_SHADOW_AREA = 0.005;
@@ -14,11 +14,7 @@ const MAX_SHADOW_SATURATION = 0.4;
  * one that enters from outside the crop, whereas print is enclosed or strongly colored.
  */
 export function findPaperCells(channels: Grid[], luminance: Grid): Grid {
-  const darkest = erodeGrid(luminance, 1).values;
-  const brightest = dilateGrid(luminance, 1).values;
-  const regions = findRegions(
-    markCells(luminance, index => darkest[index]! >= MIN_SMOOTH_RATIO * brightest[index]!),
-  );
+  const regions = findRegions(findSmoothCells(luminance, MIN_SMOOTH_RATIO));
   const scores = regions.map(region => region.length * computeMean(luminance, region) ** 3);
   const page = regions[scores.indexOf(Math.max(...scores))];
   if (page === undefined) {

@@ -1,4 +1,4 @@
-import type {Grid} from './grid';
+import {markCells, type Grid} from './grid';
 
 /** Replaces each cell with the maximum of the square of `radius` around it. */
 export function dilateGrid(grid: Grid, radius: number): Grid {
@@ -8,6 +8,13 @@ export function dilateGrid(grid: Grid, radius: number): Grid {
 /** Replaces each cell with the minimum of the square of `radius` around it. */
 export function erodeGrid(grid: Grid, radius: number): Grid {
   return filterGrid(grid, radius, Math.min);
+}
+
+/** Marks the cells whose darkest neighbor is at least `minRatio` times their brightest. */
+export function findSmoothCells(luminance: Grid, minRatio: number): Grid {
+  const darkest = erodeGrid(luminance, 1).values;
+  const brightest = dilateGrid(luminance, 1).values;
+  return markCells(luminance, index => darkest[index]! >= minRatio * brightest[index]!);
 }
 
 function filterGrid(grid: Grid, radius: number, select: (...values: number[]) => number): Grid {

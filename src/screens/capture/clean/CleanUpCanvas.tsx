@@ -93,5 +93,5 @@ export function CleanUpCanvas({
 }
 
 const styles = StyleSheet.create({
-  viewport: {flex: 1, overflow: 'hidden'},
+  viewport: {flex: 1, marginTop: SPACING.sm, overflow: 'hidden'},
 });
