@@ -1,8 +1,11 @@
-import {act, render, screen} from '@testing-library/react-native';
+import {act, configure, render, screen} from '@testing-library/react-native';
 
 import {App} from '../../src/App';
 import {createTestContext, type TestContext} from './createTestContext';
 import {resetStores} from './storeRegistry';
+
+// The first render of a screen loads its modules, which outlasts the default of 1 s on a busy CPU.
+configure({asyncUtilTimeout: 15_000});
 
 /**
  * Renders the whole app on the storage of `context`, or on empty storage. Seed data first: the app
