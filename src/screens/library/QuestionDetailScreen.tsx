@@ -59,7 +59,7 @@ export function QuestionDetailScreen({
               onToggle={() => setIsAnswerShown(!isAnswerShown)}
             />
             <SectionTitle title="Progress" />
-            <ProgressCard question={question} />
+            <ProgressCard question={question} attemptCount={attempts.length} />
             <SectionTitle title="History" />
             <AttemptHistory attempts={attempts} createdAt={question.createdAt} />
           </ScrollBody>

@@ -69,9 +69,8 @@ const QuestionItem = memo(function QuestionItem({
   const status = formatStatus(question);
   return (
     <QuestionCard
-      role={isSelecting ? 'checkbox' : 'button'}
       aria-label={`Question ${position}, ${question.correctCount} correct, ${status}`}
-      aria-checked={isSelected}
+      aria-selected={isSelected}
       thumbnailUri={question.thumbnailUri}
       isHighlighted={isSelected}
       onPress={() => (isSelecting ? onToggle : onOpen)(question.id)}
@@ -103,7 +102,7 @@ function formatStatus(question: QuestionSummary): string {
   if (question.wrongCount > 0) {
     return question.wrongCount === 1 ? 'Missed once' : `Missed ${question.wrongCount}×`;
   }
-  return question.correctCount === 0 ? 'New' : 'No misses';
+  return question.lastStudiedAt === null ? 'New' : 'No misses';
 }
 
 function MasteryDivider(): ReactElement {

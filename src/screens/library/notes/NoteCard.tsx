@@ -39,7 +39,7 @@ export function NoteCard({note, subject, onPress}: NoteCardProps): ReactElement 
         title={note.title}
         captions={captions}
         counts={note}
-        trailing={<View style={styles.menuSpace} />}
+        hasMenuButton
         onPress={onPress}
         onLongPress={showMenu}
       />
@@ -56,7 +56,6 @@ export function NoteCard({note, subject, onPress}: NoteCardProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  menuSpace: {width: SPACING.lg},
   menuColumn: {
     position: 'absolute',
     top: 0,

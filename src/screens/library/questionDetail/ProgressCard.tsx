@@ -7,16 +7,26 @@ import {MASTERY_CORRECT_COUNT} from '../../../domain/mastery';
 import {SPACING} from '../../../theme/tokens';
 import type {Question} from '../../../types/entities';
 
-export function ProgressCard({question}: {question: Question}): ReactElement {
+interface ProgressCardProps {
+  question: Question;
+  /** Includes the attempts before a reset. */
+  attemptCount: number;
+}
+
+export function ProgressCard({question, attemptCount}: ProgressCardProps): ReactElement {
   const {correctCount, wrongCount} = question;
   return (
     <Card gap={SPACING.lg}>
       <MasteryProgress correctCount={correctCount} />
       <StatisticRow
         statistics={[
-          {value: correctCount, label: 'Correct', color: 'success'},
+          {value: attemptCount, label: attemptCount === 1 ? 'Attempt' : 'Attempts'},
           {value: wrongCount, label: 'Missed', color: wrongCount > 0 ? 'error' : 'text'},
-          {value: Math.max(0, MASTERY_CORRECT_COUNT - correctCount), label: 'To master'},
+          {
+            value: Math.max(0, MASTERY_CORRECT_COUNT - correctCount),
+            label: 'To master',
+            color: 'primary',
+          },
         ]}
       />
     </Card>

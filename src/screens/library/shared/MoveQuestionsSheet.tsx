@@ -1,3 +1,4 @@
+import {Divider} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -52,11 +53,12 @@ export function MoveQuestionsSheet({
         {groups =>
           [...groups]
             .sort((first, second) => isSource(second.subject.id) - isSource(first.subject.id))
-            .map(({subject, notes}) => (
+            .map(({subject, notes}, index) => (
               <View key={subject.id}>
+                {index > 0 && <Divider style={styles.divider} />}
                 <View style={styles.subject}>
                   <SubjectIcon subject={subject} size={28} />
-                  <Text role="heading" variant="section" color="secondaryText" style={styles.name}>
+                  <Text role="heading" variant="cardTitle" style={styles.name}>
                     {subject.name}
                   </Text>
                 </View>
@@ -93,7 +95,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 14,
     paddingHorizontal: 14,
-    paddingTop: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
+  divider: {marginHorizontal: SPACING.lg, marginBottom: SPACING.sm},
   name: {flex: 1},
 });

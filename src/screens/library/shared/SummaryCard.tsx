@@ -1,6 +1,7 @@
-import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import type {ComponentProps, ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
+import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import type {IconName} from '../../../components/Icon';
 import {ProgressBar} from '../../../components/ProgressBar';
@@ -13,6 +14,9 @@ import {SPACING} from '../../../theme/tokens';
 import type {Subject} from '../../../types/entities';
 import type {QuestionCounts} from '../../../types/library';
 
+/** In a narrower window, or with larger text, the badge moves down beside the progress bar. */
+const MIN_WIDTH_FOR_TITLE_BADGE = 375;
+
 interface SummaryCardProps {
   subject: Subject;
   /** Replaces the subject's icon. */
@@ -21,9 +25,9 @@ interface SummaryCardProps {
   captions: string[];
   /** Shown as a progress bar. */
   counts?: QuestionCounts;
-  trailing?: ReactNode;
-  /** What `trailing` says, for the accessible name. */
-  trailingLabel?: string;
+  badge?: ComponentProps<typeof Badge>;
+  /** Keeps the text clear of a button that the caller lays over the right edge. */
+  hasMenuButton?: boolean;
   onPress(): void;
   onLongPress?(): void;
 }
@@ -35,18 +39,20 @@ export function SummaryCard({
   title,
   captions,
   counts,
-  trailing,
-  trailingLabel,
+  badge,
+  hasMenuButton = false,
   ...pressHandlers
 }: SummaryCardProps): ReactElement {
   const color = SUBJECT_COLORS[subject.colorKey][useTheme().scheme];
-  const label = [title, ...captions, trailingLabel].filter(Boolean).join(', ');
+  const label = [title, ...captions, badge?.label].filter(Boolean).join(', ');
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TITLE_BADGE;
   return (
     <Touchable aria-label={label} {...pressHandlers}>
       <Card gap={SPACING.md}>
         <View style={styles.row}>
           <SubjectIcon subject={subject} icon={icon} />
-          <View style={styles.texts}>
+          <View style={[styles.fill, hasMenuButton && styles.besideMenuButton]}>
             <Text variant="cardTitle" numberOfLines={3}>
               {title}
             </Text>
@@ -56,14 +62,19 @@ export function SummaryCard({
               </Text>
             ))}
           </View>
-          {trailing}
+          {badge && !isNarrow && <Badge {...badge} />}
         </View>
         {counts && counts.questionCount > 0 && (
-          <ProgressBar
-            label="Mastered"
-            fraction={counts.masteredCount / counts.questionCount}
-            color={color}
-          />
+          <View style={styles.row}>
+            <View style={styles.fill}>
+              <ProgressBar
+                label="Mastered"
+                fraction={counts.masteredCount / counts.questionCount}
+                color={color}
+              />
+            </View>
+            {badge && isNarrow && <Badge {...badge} />}
+          </View>
         )}
       </Card>
     </Touchable>
@@ -72,5 +83,6 @@ export function SummaryCard({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  texts: {flex: 1},
+  fill: {flex: 1},
+  besideMenuButton: {marginRight: SPACING.xl},
 });

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 
-import {Badge} from '../../../components/Badge';
 import {formatCount} from '../../../domain/formatCount';
 import {getReviewCount} from '../../../domain/questionCounts';
 import type {SubjectSummary} from '../../../types/library';
@@ -15,12 +14,10 @@ interface SubjectCardProps {
 export function SubjectCard({subject, ...pressHandlers}: SubjectCardProps): ReactElement {
   const {noteCount, questionCount} = subject;
   const reviewCount = getReviewCount(subject);
-  const status =
-    reviewCount > 0 ? `${reviewCount.toLocaleString('en-GB')} to review` : 'All mastered';
-  const badgeProps = questionCount > 0 && {
-    trailing: <Badge label={status} tone={reviewCount > 0 ? 'primary' : 'success'} />,
-    trailingLabel: status,
-  };
+  const badge =
+    reviewCount > 0
+      ? ({label: `${reviewCount.toLocaleString('en-GB')} to review`, tone: 'primary'} as const)
+      : ({label: 'All mastered', tone: 'success'} as const);
 
   return (
     <SummaryCard
@@ -28,7 +25,7 @@ export function SubjectCard({subject, ...pressHandlers}: SubjectCardProps): Reac
       title={subject.name}
       captions={[`${formatCount(noteCount, 'note')} · ${formatCount(questionCount, 'question')}`]}
       counts={subject}
-      {...badgeProps}
+      badge={questionCount > 0 ? badge : undefined}
       {...pressHandlers}
     />
   );

@@ -9,8 +9,15 @@ import {formatReviewMessage} from '../../../domain/formatCount';
 import {getReviewCount} from '../../../domain/questionCounts';
 import {loadStreak} from '../../../services/studyRecord';
 import {createStyleHook} from '../../../theme/createStyleHook';
+import {useTheme} from '../../../theme/ThemeProvider';
 import {RADIUS, SPACING} from '../../../theme/tokens';
 import type {QuestionCounts} from '../../../types/library';
+
+// The dark scheme's primary color is too bright for an area of this size.
+const APPEARANCES = {
+  light: {background: 'primary', foreground: 'onPrimary', buttonVariant: 'inverse'},
+  dark: {background: 'primaryContainer', foreground: 'text', buttonVariant: 'filled'},
+} as const;
 
 interface TodayCardProps {
   /** Of the whole library. */
@@ -20,6 +27,7 @@ interface TodayCardProps {
 
 export function TodayCard({counts, onStudy}: TodayCardProps): ReactElement {
   const styles = useStyles();
+  const {foreground, buttonVariant} = APPEARANCES[useTheme().scheme];
   const {data: streakDayCount = 0} = useLiveQuery(loadStreak);
   const reviewCount = getReviewCount(counts);
 
@@ -40,19 +48,25 @@ export function TodayCard({counts, onStudy}: TodayCardProps): ReactElement {
   return (
     <View style={styles.card}>
       <View style={styles.texts}>
-        <Text variant="chip" color="onPrimary">
+        <Text variant="chip" color={foreground}>
           Today
         </Text>
-        <Text role="heading" variant="headline" color="onPrimary" maxFontSizeMultiplier={1.5}>
+        <Text
+          role="heading"
+          variant="headline"
+          color={foreground}
+          maxFontSizeMultiplier={1.5}
+          style={styles.headline}
+        >
           {reviewCount > 0 ? formatReviewMessage(reviewCount) : 'Every question is mastered'}
         </Text>
       </View>
       <View style={styles.actions}>
-        <Button variant="inverse" icon="play-arrow" title="Study all" onPress={onStudy} />
+        <Button variant={buttonVariant} icon="play-arrow" title="Study all" onPress={onStudy} />
         {streakDayCount > 0 && (
           <View style={styles.streak}>
-            <Icon name="local-fire-department" size={18} color="onPrimary" />
-            <Text variant="chip" color="onPrimary">
+            <Icon name="local-fire-department" size={18} color={foreground} />
+            <Text variant="chip" color={foreground}>
               {streakDayCount}-day streak
             </Text>
           </View>
@@ -62,11 +76,17 @@ export function TodayCard({counts, onStudy}: TodayCardProps): ReactElement {
   );
 }
 
-const useStyles = createStyleHook(({colors}) => ({
-  card: {gap: SPACING.lg, padding: 20, borderRadius: RADIUS.card, backgroundColor: colors.primary},
+const useStyles = createStyleHook(({colors, scheme}) => ({
+  card: {
+    gap: SPACING.lg,
+    padding: 20,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors[APPEARANCES[scheme].background],
+  },
   hintCard: {flexDirection: 'row', alignItems: 'center', backgroundColor: colors.primaryContainer},
   hintTexts: {flex: 1, gap: 2},
   texts: {gap: 2},
+  headline: {fontSize: 21, letterSpacing: -0.3},
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
