@@ -1,5 +1,4 @@
 import type {Point} from '../../types/geometry';
-import {formatQuestionNumber} from './createQuestionBlock';
 import type {Block} from './flowBlocks';
 import {
   createOptionMarker,
@@ -10,7 +9,7 @@ import {
   type TextStyle,
 } from './pageElements';
 import {COLUMN_WIDTH} from './pageGeometry';
-import type {WorkbookQuestion} from './workbook';
+import {formatQuestionNumber, type WorkbookQuestion} from './workbook';
 import {wrapText} from './wrapText';
 
 // Lengths are in millimeters.

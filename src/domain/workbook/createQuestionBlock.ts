@@ -3,7 +3,7 @@ import type {Block} from './flowBlocks';
 import {layoutFigure} from './layoutFigure';
 import {createOptionMarker, createRule, createText, type PageElement} from './pageElements';
 import {COLUMN_HEIGHT, COLUMN_WIDTH} from './pageGeometry';
-import type {WorkbookQuestion, WorkingSpace} from './workbook';
+import {formatQuestionNumber, type WorkbookQuestion, type WorkingSpace} from './workbook';
 
 // Lengths are in millimeters.
 
@@ -48,11 +48,6 @@ export function createQuestionBlock(
   }
 
   return {questionNumber, height, createElements};
-}
-
-/** Returns at least two digits, which sets the number apart from the one printed in the image. */
-export function formatQuestionNumber(questionNumber: number): string {
-  return String(questionNumber).padStart(2, '0');
 }
 
 function createNumberHeading(questionNumber: number, {x, y}: Point): PageElement[] {

@@ -19,3 +19,8 @@ export interface Workbook {
   questions: WorkbookQuestion[];
   workingSpace: WorkingSpace;
 }
+
+/** Returns at least two digits, which sets the number apart from the one printed in the image. */
+export function formatQuestionNumber(questionNumber: number): string {
+  return String(questionNumber).padStart(2, '0');
+}

@@ -28,9 +28,10 @@ export function WorkbookBuilderScreen({
   const {data: title} = useLiveQuery(loadWorkbookTitle, scope);
   const query = useLiveQuery(loadScopeQuestions, scope);
   const questions = query.data ?? [];
-  const {range, setRange, visibleQuestions, selectedIds, isChecked, setChecked} =
+  const {range, setRange, visibleQuestions, selectedIds, setChecked} =
     useQuestionSelection(questions);
   const [workingSpace, setWorkingSpace] = useState<WorkingSpace>('some');
+  const printedNumberById = new Map(selectedIds.map((id, index) => [id, index + 1]));
 
   const listHeader = (
     <>
@@ -67,7 +68,7 @@ export function WorkbookBuilderScreen({
           position={index + 1}
           thumbnailUri={thumbnailUri}
           correctCount={correctCount}
-          isChecked={isChecked(id)}
+          printedNumber={printedNumberById.get(id)}
           onChange={setChecked}
         />
       )}
@@ -85,6 +86,7 @@ export function WorkbookBuilderScreen({
 
   const previewBar = (
     <PreviewBar
+      visibleCount={visibleQuestions.length}
       selectedCount={selectedIds.length}
       onPreview={() =>
         navigation.navigate('WorkbookView', {scope, questionIds: selectedIds, workingSpace})

@@ -3,9 +3,7 @@ import type {SkImage} from '@shopify/react-native-skia';
 import {UserError} from '../../domain/UserError';
 import type {ImageElement} from '../../domain/workbook/pageElements';
 import {decodeImage} from '../../imaging/codec';
-import {getImageSize, shrinkSize} from '../../imaging/imageSize';
 import type {ImagingContext} from '../../imaging/ImagingContext';
-import {consumeImage, resizeImage} from '../../imaging/renderImage';
 import type {ServiceContext} from '../ServiceContext';
 import {readStoredImage} from '../storedImages';
 
@@ -16,17 +14,20 @@ export async function loadPrintImage(
   {imageUri, questionNumber, frame}: ImageElement,
   pixelsPerMillimeter: number,
 ): Promise<SkImage> {
-  let storedImage: SkImage;
-  try {
-    storedImage = decodeImage(imaging, await readStoredImage(context, imageUri));
-  } catch (cause) {
-    throw new UserError(
-      `The image of question ${questionNumber} is missing or damaged. Go back and leave that question out, or open it and replace its image.`,
-      {cause},
-    );
-  }
-  return consumeImage(storedImage, image => {
-    const scale = (frame.width * pixelsPerMillimeter) / image.width();
-    return resizeImage(imaging, image, shrinkSize(getImageSize(image), scale));
+  const base64 = await readStoredImage(context, imageUri).catch(cause => {
+    throw createImageError(questionNumber, 'missing', cause);
   });
+  try {
+    return decodeImage(imaging, base64, Math.max(frame.width, frame.height) * pixelsPerMillimeter);
+  } catch (error) {
+    // The decoder's own message is written for a photo that the user has just picked.
+    throw error instanceof UserError ? createImageError(questionNumber, 'damaged', error) : error;
+  }
+}
+
+function createImageError(questionNumber: number, fault: 'missing' | 'damaged', cause: unknown) {
+  return new UserError(
+    `The image of question ${questionNumber} is ${fault}. Go back and leave that question out, or open it in its note and replace the image.`,
+    {cause},
+  );
 }

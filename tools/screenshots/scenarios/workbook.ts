@@ -15,6 +15,23 @@ function scrollToLastPage(phone: Phone) {
     .evaluate(list => (list.scrollTop = list.scrollHeight));
 }
 
+/** Changes the database behind the app, which reloads on its return to the foreground. */
+async function executeSql(phone: Phone, sql: string) {
+  await phone.page.evaluate(async statement => {
+    const connection = await window.preview.adapters.database.open();
+    await connection.execute(statement);
+  }, sql);
+  await phone.updateDevice({});
+}
+
+const COPY_QUESTIONS_SQL = `
+  WITH RECURSIVE copies (copyIndex) AS (SELECT 1 UNION SELECT copyIndex + 1 FROM copies LIMIT 20)
+  INSERT INTO questions (id, noteId, type, createdAt, shortAnswer, imageUri, originalUri,
+    thumbnailUri, imageWidth, imageHeight, searchText, imageEdits)
+  SELECT id || copyIndex, noteId, 'short', createdAt + copyIndex, 'Copy', imageUri, originalUri,
+    thumbnailUri, imageWidth, imageHeight, searchText, imageEdits
+  FROM questions, copies`;
+
 export const scenarios: Scenario[] = [
   {
     name: 'builder',
@@ -36,6 +53,20 @@ export const scenarios: Scenario[] = [
       await phone.tapButton('Make Workbook');
       await phone.tapButton('3 correct');
       await capture('builder-no-match');
+    },
+  },
+  {
+    name: 'limits',
+    library: 'sample',
+    async run(phone, capture) {
+      await openWorkbookBuilder(phone);
+      await executeSql(phone, COPY_QUESTIONS_SQL);
+      await phone.getButton('Keep the first 200').waitFor();
+      await capture('builder-over-limit');
+
+      await executeSql(phone, 'DELETE FROM questions');
+      await phone.waitForText('Nothing to print yet');
+      await capture('builder-empty');
     },
   },
   {
@@ -74,6 +105,16 @@ export const scenarios: Scenario[] = [
 
       await phone.tapButton('Back');
       await capture('export-no-mail-app', () => phone.tapButton('E-mail'));
+
+      await phone.tapButton('Save PDF');
+      await phone.waitForText('Saved to Downloads');
+      await phone.page.evaluate(() => {
+        const {fileStorage} = window.preview.adapters;
+        return fileStorage.deletePath(`${fileStorage.cacheDirectory}/temporary`);
+      });
+      await phone.tapButton('Open PDF');
+      await phone.waitForText('Couldn’t open the PDF');
+      await capture('saved-pdf-failed');
     },
   },
   {

@@ -7,6 +7,7 @@ import {formatCount} from '../../../domain/formatCount';
 import {MAX_WORKBOOK_QUESTION_COUNT} from '../../../domain/workbook/workbook';
 
 interface PreviewBarProps {
+  visibleCount: number;
   selectedCount: number;
   onPreview(): void;
   /** Deselects the questions past the limit. */
@@ -14,6 +15,7 @@ interface PreviewBarProps {
 }
 
 export function PreviewBar({
+  visibleCount,
   selectedCount,
   onPreview,
   onTrimSelection,
@@ -22,7 +24,7 @@ export function PreviewBar({
   const canPreview = selectedCount > 0 && !isOverLimit;
   return (
     <BottomBar>
-      {selectedCount === 0 && (
+      {visibleCount > 0 && selectedCount === 0 && (
         <Text variant="caption" color="secondaryText" isCentered maxFontSizeMultiplier={1.5}>
           Select at least one question.
         </Text>

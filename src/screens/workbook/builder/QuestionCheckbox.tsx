@@ -4,7 +4,9 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {CorrectCountBadge} from '../../../components/MasteryProgress';
 import {QuestionThumbnail} from '../../../components/QuestionThumbnail';
+import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import {formatQuestionNumber} from '../../../domain/workbook/workbook';
 import {SPACING} from '../../../theme/tokens';
 import {CheckboxIcon} from './CheckboxIcon';
 
@@ -17,7 +19,8 @@ interface QuestionCheckboxProps {
   position: number;
   thumbnailUri: string;
   correctCount: number;
-  isChecked: boolean;
+  /** The question's number in the workbook; undefined while it is unchecked. */
+  printedNumber: number | undefined;
   onChange(ids: string[], isChecked: boolean): void;
 }
 
@@ -26,11 +29,12 @@ export const QuestionCheckbox = memo(function QuestionCheckbox({
   position,
   thumbnailUri,
   correctCount,
-  isChecked,
+  printedNumber,
   onChange,
 }: QuestionCheckboxProps): ReactElement {
   const {width, fontScale} = useWindowDimensions();
   const isStacked = width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const isChecked = printedNumber !== undefined;
   return (
     <Touchable
       role="checkbox"
@@ -40,13 +44,28 @@ export const QuestionCheckbox = memo(function QuestionCheckbox({
     >
       <Card padding={0}>
         <View style={styles.row}>
-          <CheckboxIcon isChecked={isChecked} />
+          <View style={styles.checkbox}>
+            <CheckboxIcon isChecked={isChecked} />
+            {isChecked && (
+              <Text
+                variant="badge"
+                color="secondaryText"
+                isCentered
+                maxFontSizeMultiplier={1.3}
+                style={styles.number}
+              >
+                {formatQuestionNumber(printedNumber)}
+              </Text>
+            )}
+          </View>
           <View style={[styles.content, !isStacked && styles.singleRowContent]}>
             <QuestionThumbnail
               uri={thumbnailUri}
               style={[styles.thumbnail, isStacked ? styles.fullWidth : styles.flexible]}
             />
-            <CorrectCountBadge correctCount={correctCount} />
+            <View style={!isStacked && styles.badgeColumn}>
+              <CorrectCountBadge correctCount={correctCount} />
+            </View>
           </View>
         </View>
       </Card>
@@ -62,6 +81,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  checkbox: {alignItems: 'center'},
+  number: {position: 'absolute', top: '100%', width: 40},
+  badgeColumn: {minWidth: 74, alignItems: 'flex-end'},
   content: {flex: 1, alignItems: 'flex-start', gap: SPACING.sm},
   singleRowContent: {flexDirection: 'row', alignItems: 'center'},
   thumbnail: {borderRadius: SPACING.sm},

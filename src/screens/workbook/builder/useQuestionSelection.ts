@@ -13,7 +13,6 @@ interface QuestionSelection {
   visibleQuestions: QuestionSummary[];
   /** The questions that are both visible and checked, in the order of `questions`. */
   selectedIds: string[];
-  isChecked(id: string): boolean;
   setChecked(ids: string[], isChecked: boolean): void;
 }
 
@@ -30,8 +29,7 @@ export function useQuestionSelection(questions: readonly QuestionSummary[]): Que
     });
   }, []);
 
-  const isChecked = (id: string) => !uncheckedIds.has(id);
   const visibleQuestions = filterByCorrectCount(questions, range);
-  const selectedIds = visibleQuestions.map(({id}) => id).filter(isChecked);
-  return {range, setRange, visibleQuestions, selectedIds, isChecked, setChecked};
+  const selectedIds = visibleQuestions.map(({id}) => id).filter(id => !uncheckedIds.has(id));
+  return {range, setRange, visibleQuestions, selectedIds, setChecked};
 }

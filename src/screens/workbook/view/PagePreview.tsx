@@ -37,7 +37,7 @@ export const PagePreview = memo(function PagePreview({
   height,
 }: PagePreviewProps): ReactElement {
   const styles = useStyles();
-  const {imageByUri, failedImages} = usePageImages(page);
+  const {pictures, failedImages} = usePageImages(page);
   const {frame, gesture, isZoomed, onLayout, transform} = useViewerZoom(PAGE_SIZE, {
     maxScale: MAX_SCALE,
     zoomsOnDoubleTap: true,
@@ -56,7 +56,7 @@ export const PagePreview = memo(function PagePreview({
           onLayout={onLayout}
           style={styles.viewport}
         >
-          <PageCanvas elements={page.elements} imageByUri={imageByUri} pageFrame={frame} />
+          <PageCanvas elements={page.elements} pictures={pictures} pageFrame={frame} />
           <PageTextLayer elements={page.elements} failedImages={failedImages} pageFrame={frame} />
         </View>
       </GestureDetector>

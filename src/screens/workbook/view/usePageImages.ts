@@ -1,12 +1,14 @@
-import type {SkImage} from '@shopify/react-native-skia';
+import {createPicture, type SkImage, type SkPicture} from '@shopify/react-native-skia';
 import {useEffect, useState} from 'react';
 
 import {useServiceContext} from '../../../context/ServiceProvider';
 import {
   getImageElements,
+  type Frame,
   type ImageElement,
   type WorkbookPage,
 } from '../../../domain/workbook/pageElements';
+import {consumeImage, drawScaledImage} from '../../../imaging/renderImage';
 import {getImagingContext} from '../../../services/getImagingContext';
 import {loadPrintImage} from '../../../services/workbook/loadPrintImage';
 
@@ -14,21 +16,19 @@ import {loadPrintImage} from '../../../services/workbook/loadPrintImage';
 const PIXELS_PER_MILLIMETER = 9;
 
 interface PageImages {
-  imageByUri: ReadonlyMap<string, SkImage>;
+  /** Each draws one image at its position on the page, in millimeters. */
+  pictures: SkPicture[];
   failedImages: ImageElement[];
 }
 
 /** Loads the images of `page` one at a time, and disposes of them when the page unmounts. */
 export function usePageImages(page: WorkbookPage): PageImages {
   const context = useServiceContext();
-  const [pageImages, setPageImages] = useState<PageImages>({
-    imageByUri: new Map(),
-    failedImages: [],
-  });
+  const [pageImages, setPageImages] = useState<PageImages>({pictures: [], failedImages: []});
 
   useEffect(() => {
     const imaging = getImagingContext(context);
-    const imageByUri = new Map<string, SkImage>();
+    const pictures: SkPicture[] = [];
     const failedImages: ImageElement[] = [];
     let isMounted = true;
 
@@ -44,18 +44,26 @@ export function usePageImages(page: WorkbookPage): PageImages {
         if (image === null) {
           failedImages.push(element);
         } else {
-          imageByUri.set(element.imageUri, image);
+          pictures.push(consumeImage(image, () => recordImage(image, element.frame)));
         }
-        setPageImages({imageByUri: new Map(imageByUri), failedImages: [...failedImages]});
+        setPageImages({pictures: [...pictures], failedImages: [...failedImages]});
       }
     }
 
     void loadImages();
     return () => {
       isMounted = false;
-      imageByUri.forEach(image => image.dispose());
+      pictures.forEach(picture => picture.dispose());
     };
   }, [context, page]);
 
   return pageImages;
+}
+
+/** Skia's `Image` component draws without mipmaps, and small print aliases without them. */
+function recordImage(image: SkImage, frame: Frame): SkPicture {
+  return createPicture(canvas => {
+    canvas.translate(frame.x, frame.y);
+    drawScaledImage(canvas, image, frame);
+  });
 }
