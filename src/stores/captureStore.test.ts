@@ -89,6 +89,13 @@ test('saved regions turn with the photo', () => {
   expect(getState().savedRegions).toEqual([getRectCorners({x: 0.5, y: 0, w: 0.5, h: 1})]);
 });
 
+test('a repeated skip stops at the last photo', () => {
+  capture.goToNextPhoto();
+  capture.goToNextPhoto();
+
+  expect(getState().photoIndex).toBe(1);
+});
+
 test('a replacement photo comes before the waiting ones', () => {
   capture.replacePhoto(['retaken']);
 

@@ -88,9 +88,9 @@ export function countWaitingPhotos({photoPaths, photoIndex}: CaptureState): numb
 }
 
 export function goToNextPhoto(): void {
-  setState(({photoIndex, initialSettings}) => ({
+  setState(({photoPaths, photoIndex, initialSettings}) => ({
     ...NEW_PHOTO_DRAFT,
-    photoIndex: photoIndex + 1,
+    photoIndex: Math.min(photoIndex + 1, photoPaths.length - 1),
     initialSettings: getSettingsForNewPhoto(initialSettings),
   }));
 }

@@ -90,7 +90,7 @@ test('a photographed question is cropped, erased, saved, studied and counted', (
     await phone.tapButton('Study');
     await phone.fillField('Your answer', 'mitochondria');
     await phone.tapButton('Check');
-    await phone.tapButton('Finish');
+    await phone.tapButton('Next');
     await phone.tapButton('Done');
     await phone.restart();
     await phone.tapButton(/^Physics/);

@@ -97,8 +97,8 @@ export async function dragDiagonal(
 }
 
 /** Lets derived values and gesture handlers follow the last render. */
-function waitForAnimationFrames(): Promise<void> {
-  return act(() => new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve, 20))));
+async function waitForAnimationFrames(): Promise<void> {
+  await act(() => new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve, 20))));
 }
 
 export async function drawOptionBoxes(count: number): Promise<void> {
@@ -107,8 +107,8 @@ export async function drawOptionBoxes(count: number): Promise<void> {
   }
 }
 
-export function waitForLabels(expected: string[]): Promise<void> {
-  return waitFor(() => {
+export async function waitForLabels(expected: string[]): Promise<void> {
+  await waitFor(() => {
     const fields = screen.getAllByLabelText(/^Option \d+ label$/);
     expect(fields.map(field => field.props.value)).toEqual(expected);
     expect(screen.queryByPlaceholderText('Reading…')).toBeNull();

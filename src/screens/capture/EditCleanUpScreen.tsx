@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {ErrorState} from '../../components/ErrorState';
@@ -59,13 +60,16 @@ function SavedCleanUpEditor({
     },
   });
 
+  // A stroke drawn while the save waits for the mask would be shown but not saved.
   return (
-    <CleanUpEditor
-      job={job}
-      edits={edits}
-      onEditsChange={setEdits}
-      onBack={onClose}
-      footer={<Button title="Save" isBusy={save.isRunning} onPress={save.run} />}
-    />
+    <View style={{flex: 1, pointerEvents: save.isRunning ? 'none' : 'auto'}}>
+      <CleanUpEditor
+        job={job}
+        edits={edits}
+        onEditsChange={setEdits}
+        onBack={onClose}
+        footer={<Button title="Save" isBusy={save.isRunning} onPress={save.run} />}
+      />
+    </View>
   );
 }

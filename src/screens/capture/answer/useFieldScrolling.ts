@@ -1,5 +1,5 @@
 import {useRef, type RefObject} from 'react';
-import type {FocusEvent, LayoutChangeEvent, ScrollView, View} from 'react-native';
+import type {FocusEvent, LayoutChangeEvent, ScrollView, TextInput, View} from 'react-native';
 
 /** Room kept below a focused field, for its error and the row of symbols. */
 const FIELD_CLEARANCE = 72;
@@ -18,15 +18,15 @@ interface FieldScrolling {
 export function useFieldScrolling(): FieldScrolling {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const fieldRef = useRef<FocusEvent['currentTarget']>(null);
+  const fieldRef = useRef<TextInput>(null);
   const heightRef = useRef(0);
 
   function revealField({nativeEvent}: LayoutChangeEvent) {
     const {height} = nativeEvent.layout;
     const hasShrunk = height < heightRef.current;
     heightRef.current = height;
-    if (hasShrunk && contentRef.current) {
-      fieldRef.current?.measureLayout(contentRef.current, (_x, top, _width, fieldHeight) => {
+    if (hasShrunk && contentRef.current && fieldRef.current?.isFocused()) {
+      fieldRef.current.measureLayout(contentRef.current, (_x, top, _width, fieldHeight) => {
         const y = Math.min(top, top + fieldHeight + FIELD_CLEARANCE - height);
         scrollViewRef.current?.scrollTo({y: Math.max(0, y)});
       });
@@ -37,7 +37,7 @@ export function useFieldScrolling(): FieldScrolling {
     scrollViewProps: {ref: scrollViewRef, onLayout: revealField},
     contentRef,
     onFieldFocus: event => {
-      fieldRef.current = event.currentTarget;
+      fieldRef.current = event.currentTarget as TextInput;
     },
   };
 }

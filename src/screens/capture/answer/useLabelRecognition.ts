@@ -18,8 +18,8 @@ export function useLabelRecognition(store: AnswerStore, {base64, isFinal}: Answe
     async function fillLabel(rect: NormalizedRect) {
       runningRects.add(rect);
       const label = await recognizeOptionLabel(context, base64, rect);
-      store.setState(current => applyRecognizedLabel(current, rect, label));
       runningRects.delete(rect);
+      store.setState(current => applyRecognizedLabel(current, rect, label));
     }
     if (isFinal) {
       listPendingRects(draft)

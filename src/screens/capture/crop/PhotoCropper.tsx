@@ -50,6 +50,7 @@ export function PhotoCropper({photoPath, target, onConfirmed}: PhotoCropperProps
   const hint = useCaptureStore(getHint);
   const hasNextPhoto = useCaptureStore(countWaitingPhotos) > 0;
   const actions = usePhotoActions(target);
+  const isEditable = photo !== undefined && !actions.isPicking;
   useLeaveConfirmation(error === null);
 
   const confirm = useAsyncAction('Couldn’t crop the photo', async (source: SkImage) => {
@@ -90,17 +91,17 @@ export function PhotoCropper({photoPath, target, onConfirmed}: PhotoCropperProps
       header={<CropHeader actions={actions} />}
       footer={
         <BottomBar>
-          <CropTools disabled={!photo} />
+          <CropTools disabled={!isEditable} />
           <Button
             title="Confirm"
-            disabled={!photo}
+            disabled={!isEditable}
             isBusy={confirm.isRunning}
             onPress={() => photo && confirm.run(photo)}
           />
         </BottomBar>
       }
     >
-      {photo ? <CropEditor photo={photo} /> : <ImageSpinner label="Opening the photo" />}
+      {isEditable ? <CropEditor photo={photo} /> : <ImageSpinner label="Opening the photo" />}
       <Text
         variant="caption"
         color="secondaryText"

@@ -11,6 +11,7 @@ import type {Point, Quad} from '../../../types/geometry';
 // These functions return SVG path data in viewport points. Unlike an SkPath, it needs no disposal.
 
 const EDGE_HANDLE_LENGTH = 26;
+const EMPTY_PATH = 'M0 0';
 
 export function toViewportQuad(frame: Frame, quad: Quad): Quad {
   'worklet';
@@ -40,7 +41,7 @@ export function formatEdgeHandles(quad: Quad): string {
     const [from, to] = getEdge(quad, index);
     const halfLength = EDGE_HANDLE_LENGTH / getDistance(from, to) / 2;
     const ends = [0.5 - halfLength, 0.5 + halfLength].map(end => interpolatePoint(from, to, end));
-    return halfLength < 0.25 ? formatLine(ends) : '';
+    return halfLength < 0.25 ? formatLine(ends) : EMPTY_PATH;
   });
   return bars.join('');
 }

@@ -7,6 +7,7 @@ import type {PickerProblem} from '../source/pickerProblems';
 import {usePhotoPicker} from '../source/usePhotoPicker';
 
 export interface PhotoActions {
+  isPicking: boolean;
   chooseNewPhoto(): Promise<void>;
   skipPhoto(): Promise<void>;
 }
@@ -39,6 +40,7 @@ export function usePhotoActions(target: CaptureTarget): PhotoActions {
   const picker = usePhotoPicker(target, {onPicked: replacePhoto, onProblem: explainProblem});
 
   return {
+    isPicking: picker.isRunning,
     async chooseNewPhoto() {
       if (await confirmDiscardingQuestion()) {
         showActionMenu('New photo', [

@@ -10,7 +10,7 @@ import {useServiceContext} from '../../../context/ServiceProvider';
 import {subscribeToForeground} from '../../../context/subscribeToForeground';
 import type {ScreenProps} from '../../../navigation/types';
 import {loadInitialAnswer} from '../../../services/capture/openSavedQuestion';
-import {deletePickedPhotos, type PhotoSource} from '../../../services/capture/photos';
+import type {PhotoSource} from '../../../services/capture/photos';
 import {loadSettings} from '../../../services/settings';
 import {startCapture} from '../../../stores/captureStore';
 import {CAMERA_DENIED, type PickerProblem} from './pickerProblems';
@@ -40,13 +40,8 @@ export function SourceScreen({navigation, route}: ScreenProps<'Source'>): ReactE
   async function openCrop(paths: string[]) {
     const {lastCleanUpSettings} = await loadSettings(context);
     const initialAnswer = await loadInitialAnswer(context, target);
-    // The user can leave while the picker is still copying the files.
-    if (navigation.isFocused()) {
-      startCapture(paths, lastCleanUpSettings, initialAnswer);
-      navigation.replace('Crop', {target});
-    } else {
-      await deletePickedPhotos(context, paths);
-    }
+    startCapture(paths, lastCleanUpSettings, initialAnswer);
+    navigation.replace('Crop', {target});
   }
 
   const picker = usePhotoPicker(target, {onPicked: openCrop, onProblem: setProblem});

@@ -1,6 +1,13 @@
+import {useNavigation} from '@react-navigation/native';
+
 import {useAsyncAction, type AsyncAction} from '../../../components/useAsyncAction';
 import {useServiceContext} from '../../../context/ServiceProvider';
-import {MAX_PHOTO_COUNT, pickPhotos, type PhotoSource} from '../../../services/capture/photos';
+import {
+  deletePickedPhotos,
+  MAX_PHOTO_COUNT,
+  pickPhotos,
+  type PhotoSource,
+} from '../../../services/capture/photos';
 import type {CaptureTarget} from '../../../types/entities';
 import {getPickerProblem, type PickerProblem} from './pickerProblems';
 
@@ -15,11 +22,15 @@ export function usePhotoPicker(
   {onPicked, onProblem}: PhotoPickerCallbacks,
 ): AsyncAction<[PhotoSource]> {
   const context = useServiceContext();
+  const navigation = useNavigation();
   return useAsyncAction('Couldn’t get the photo', async (source: PhotoSource) => {
     const selectionLimit = target.kind === 'newQuestion' ? MAX_PHOTO_COUNT : 1;
     const result = await pickPhotos(context, source, selectionLimit);
     if (result.status === 'picked') {
-      await onPicked(result.paths);
+      // The user can leave the screen while the picker is still converting the files.
+      await (navigation.isFocused()
+        ? onPicked(result.paths)
+        : deletePickedPhotos(context, result.paths));
     } else if (result.status !== 'cancelled') {
       await onProblem(getPickerProblem(source, result.status));
     }
