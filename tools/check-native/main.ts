@@ -17,9 +17,13 @@ const CHECKS: Record<string, () => void> = {
 
 rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
 
-// A failed check throws, which ends the process with a non-zero exit code.
-for (const [name, runCheck] of Object.entries(CHECKS)) {
-  console.log(`Checking: ${name}`);
-  runCheck();
+try {
+  for (const [name, runCheck] of Object.entries(CHECKS)) {
+    console.log(`Checking: ${name}`);
+    runCheck();
+  }
+  console.log('All native checks passed. No native code was compiled.');
+} catch (error) {
+  console.error((error as Error).message);
+  process.exitCode = 1;
 }
-console.log('All native checks passed. No native code was compiled.');
