@@ -80,7 +80,8 @@ export function CleanUpCanvas({
         style={styles.viewport}
       >
         {zoom.isMeasured && (
-          <Canvas style={StyleSheet.absoluteFill}>
+          // In the default wide gamut, Skia would convert the mask's probabilities as colors.
+          <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
             <Group transform={transform}>
               <Picture picture={picture} />
             </Group>

@@ -16,7 +16,7 @@ const TOOL_HINTS: Record<Tool, string> = {
   restore: 'Brush over anything to bring it back.',
 };
 
-const FAILURE_TITLE = 'Couldn’t find the handwriting';
+const FAILURE_TITLE = 'Handwriting removal failed';
 
 interface CleanUpHintProps {
   state: CleanUpState;
