@@ -40,3 +40,15 @@ test('the numbers of a grid mirror its arrangement, whatever order it was marked
   );
   expect(inReadingOrder.map(({optionNumber}) => optionNumber)).toEqual([1, 3, 2, 4]);
 });
+
+test('the second of two columns of options has its numbers to the right', () => {
+  const rects = [0.5, 0.75].flatMap(y => [0, 0.5].map(x => ({x, y, w: 0.4, h: 0.2})));
+
+  const {imageFrame, markers} = layoutFigure(
+    buildChoiceQuestion(['a', 'b', 'c', 'd'], 0, rects),
+    AREA,
+  );
+
+  const rightMarkers = markers.filter(({center}) => center.x > imageFrame.x + imageFrame.width);
+  expect(rightMarkers.map(({optionNumber}) => optionNumber)).toEqual([2, 4]);
+});

@@ -56,20 +56,31 @@ function layoutWithMarkersBelow(pixelSize: Size, {regions}: RegionRow, area: Siz
   return {imageFrame: {x: 0, y: 0, ...size}, markers, height: size.height + stripHeight};
 }
 
-/** Puts the numbers of each row in a gutter to its left, in the order of the row's options. */
+/**
+ * Puts the numbers of each row in a gutter to its left, in the order of the row's options. With
+ * exactly two columns of options, the second column's numbers get a gutter on the right.
+ */
 function layoutWithMarkersBeside(pixelSize: Size, rows: RegionRow[], area: Size): Figure {
-  const longestRowLength = Math.max(...rows.map(row => row.regions.length));
-  const gutterWidth = longestRowLength * MARKER_PITCH + MARKER_CLEARANCE;
-  const size = fitImage(pixelSize, {...area, width: area.width - gutterWidth});
+  const columnCount = Math.max(...rows.map(row => row.regions.length));
+  const leftColumnCount = columnCount === 2 ? 1 : columnCount;
+  const guttersWidth = columnCount * MARKER_PITCH + 2 * MARKER_CLEARANCE;
+  const size = fitImage(pixelSize, {...area, width: area.width - guttersWidth});
   const height = Math.max(size.height, rows.length * MARKER_PITCH);
+
+  function getMarkerX(columnIndex: number): number {
+    const skippedWidth = columnIndex < leftColumnCount ? 0 : size.width + 2 * MARKER_CLEARANCE;
+    return skippedWidth + (columnIndex + 0.5) * MARKER_PITCH;
+  }
+
   const markers = spreadItems(rows, row => row.centerY * size.height, height).flatMap(
     ({item: row, position}) =>
-      row.regions.map(({optionNumber}, index) => ({
+      row.regions.map(({optionNumber}, columnIndex) => ({
         optionNumber,
-        center: {x: (index + 0.5) * MARKER_PITCH, y: position},
+        center: {x: getMarkerX(columnIndex), y: position},
       })),
   );
-  return {imageFrame: {x: gutterWidth, y: 0, ...size}, markers, height};
+  const imageX = leftColumnCount * MARKER_PITCH + MARKER_CLEARANCE;
+  return {imageFrame: {x: imageX, y: 0, ...size}, markers, height};
 }
 
 function getCenterY({y, h}: NormalizedRect): number {

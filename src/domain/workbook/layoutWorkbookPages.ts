@@ -19,6 +19,7 @@ import {truncateText} from './wrapText';
 const QUESTION_GAP = 5;
 
 const HEADER_FRAME = {y: 11, width: COLUMN_WIDTH, height: 7};
+const MAX_HEADER_LINE_COUNT = 2;
 const HEADER_RULE_Y = 19;
 const FOOTER_FRAME = {y: 283, width: COLUMN_WIDTH, height: 5};
 
@@ -76,8 +77,14 @@ function createAnswerPage(title: string, body: PageBody): WorkbookPage {
 }
 
 function createColumnHeader(x: number, text: string, style: TextStyle): PageElement[] {
+  const fitsOneLine = truncateText(text, COLUMN_WIDTH, MAX_HEADER_LINE_COUNT, style).length <= 1;
+  const lineStyle = fitsOneLine ? style : {...style, fontSize: CAPTION_STYLE.fontSize};
+  const lines = truncateText(text, COLUMN_WIDTH, MAX_HEADER_LINE_COUNT, lineStyle);
+  const height = HEADER_FRAME.height / lines.length;
   return [
-    createText(truncateText(text, COLUMN_WIDTH, style), {x, ...HEADER_FRAME}, style),
+    ...lines.map((line, index) =>
+      createText(line, {...HEADER_FRAME, x, y: HEADER_FRAME.y + index * height, height}, lineStyle),
+    ),
     createRule({x, y: HEADER_RULE_Y}, COLUMN_WIDTH, {thickness: 0.45, color: 'text'}),
   ];
 }

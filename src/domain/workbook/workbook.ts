@@ -10,7 +10,7 @@ export interface WorkbookQuestion extends Pick<
   'imageUri' | 'imageWidth' | 'imageHeight' | 'shortAnswer'
 > {
   /** In the order of their numbers. Empty for a short-answer question. */
-  options: Pick<ChoiceOption, 'label' | 'rect' | 'isCorrect'>[];
+  options: readonly Pick<ChoiceOption, 'label' | 'rect' | 'isCorrect'>[];
 }
 
 export interface Workbook {

@@ -31,9 +31,9 @@ test('keeps every visible character, in order', () => {
 });
 
 test('truncation marks a cut with an ellipsis', () => {
-  expect(truncateText('one two three', 6, FONT)).toBe('one two…');
+  expect(truncateText('one two three', 6, 1, FONT)).toEqual(['one two…']);
 });
 
 test('truncation leaves text that fits', () => {
-  expect(truncateText('one two', 6, FONT)).toBe('one two');
+  expect(truncateText('one two three', 6, 2, FONT)).toEqual(['one two', 'three']);
 });

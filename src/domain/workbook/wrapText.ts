@@ -63,12 +63,16 @@ export function wrapText(text: string, maxWidth: number, font: Font): string[] {
   return [...lines, line].filter(finishedLine => finishedLine !== '');
 }
 
-/** Returns `text` as one line within `maxWidth`, ending in an ellipsis if it was cut. */
-export function truncateText(text: string, maxWidth: number, font: Font): string {
-  const [firstLine = '', ...otherLines] = wrapText(
-    text,
-    maxWidth - estimateTextWidth(ELLIPSIS, font),
-    font,
-  );
-  return otherLines.length > 0 ? firstLine + ELLIPSIS : firstLine;
+/** Wraps `text` into at most `maxLineCount` lines, and ends it with an ellipsis if it was cut. */
+export function truncateText(
+  text: string,
+  maxWidth: number,
+  maxLineCount: number,
+  font: Font,
+): string[] {
+  const lines = wrapText(text, maxWidth - estimateTextWidth(ELLIPSIS, font), font);
+  const isCut = lines.length > maxLineCount;
+  return lines
+    .slice(0, maxLineCount)
+    .map((line, index) => (isCut && index === maxLineCount - 1 ? line + ELLIPSIS : line));
 }

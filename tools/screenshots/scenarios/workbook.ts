@@ -1,6 +1,6 @@
 import type {Phone} from '../../../test/e2e/support/Phone';
 import {openWorkbookBuilder, openWorkbookView} from '../../../test/e2e/support/workbookSteps';
-import type {Scenario} from '../Scenario';
+import type {Capture, Scenario} from '../Scenario';
 
 /** Images load one at a time, and a canvas has no element to wait for. */
 const PAGE_DRAWING_MILLISECONDS = 3000;
@@ -36,7 +36,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'builder',
     library: 'sample',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await openWorkbookBuilder(phone);
       await phone.tapButton('3 correct');
       await phone.page.getByRole('checkbox', {name: /^Question 2,/}).tap();
@@ -58,7 +58,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'limits',
     library: 'sample',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await openWorkbookBuilder(phone);
       await executeSql(phone, COPY_QUESTIONS_SQL);
       await phone.getButton('Keep the first 200').waitFor();
@@ -72,7 +72,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'view',
     library: 'sample',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await openWorkbookView(phone);
       await waitForPages(phone);
       await capture('view');
@@ -88,7 +88,7 @@ export const scenarios: Scenario[] = [
     name: 'export',
     library: 'sample',
     device: {failsPdfWriting: true, hasMailApp: false},
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await openWorkbookView(phone);
       await phone.tapButton('Save PDF');
       await phone.getButton('Try again').waitFor();
@@ -120,7 +120,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'progress',
     library: 'sample',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await openWorkbookView(phone);
       await phone.page.evaluate(() => {
         window.preview.adapters.pdfWriter.writePdf = () => new Promise(() => {});
@@ -133,7 +133,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'missing-image',
     library: 'sample',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await openWorkbookBuilder(phone);
       await phone.page.evaluate(() => {
         const {fileStorage} = window.preview.adapters;

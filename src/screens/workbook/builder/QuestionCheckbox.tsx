@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   badgeColumn: {minWidth: 74, alignItems: 'flex-end'},
   content: {flex: 1, alignItems: 'flex-start', gap: SPACING.sm},
   singleRowContent: {flexDirection: 'row', alignItems: 'center'},
-  thumbnail: {borderRadius: SPACING.sm},
+  thumbnail: {borderRadius: SPACING.sm, overflow: 'hidden'},
   fullWidth: {alignSelf: 'stretch'},
   flexible: {flex: 1},
 });

@@ -53,7 +53,8 @@ export function usePageImages(page: WorkbookPage): PageImages {
     void loadImages();
     return () => {
       isMounted = false;
-      pictures.forEach(picture => picture.dispose());
+      // The canvas may still have a frame queued that draws them.
+      requestAnimationFrame(() => pictures.forEach(picture => picture.dispose()));
     };
   }, [context, page]);
 
