@@ -2,6 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import type {DeviceState} from '../../dev/fakes/DeviceState';
 import {selectReminderState} from '../../src/database/reminderStateRepository';
+import {createArchiveBytes} from '../support/backupBuilders';
 import {openAnswer, typeText} from '../support/captureFlow';
 import {createTestContext, type TestContext} from '../support/createTestContext';
 import {addNote, addQuestion} from '../support/libraryBuilders';
@@ -75,6 +76,18 @@ describe('the schedule', () => {
     await pressButton('Settings');
 
     expect(await screen.findByText('Next: 17 Jan at 16:30')).toBeOnTheScreen();
+  });
+
+  test('follows a restore that brings fewer unmastered questions', async () => {
+    const context = await createLibrary([0, 0]);
+    context.script.filesToPick.push(await createArchiveBytes(await createLibrary([3])));
+    await openSettings(context);
+    await waitForReminders(context, [{body: '2 questions still need review'}]);
+
+    await pressButton(/^Restore from a backup/);
+    await pressButton('Restore');
+
+    await waitForReminders(context, [{body: '1 question still needs review'}]);
   });
 
   test('is retried at the next launch after an error', async () => {

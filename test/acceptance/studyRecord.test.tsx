@@ -106,6 +106,15 @@ test('a day lists the attempts of a deleted note under "Deleted notes"', async (
   expect(await screen.findByText('Deleted notes')).toBeOnTheScreen();
 });
 
+test('a note shows its all-time total and accuracy', async () => {
+  const {context} = await createHistory({'2025-11-03': [true, false], '2026-01-12': [true]});
+  await openRecord(context);
+
+  expect(await screen.findByRole('button', {name: /Midterm/})).toHaveTextContent(
+    /3 solved\s*66% correct/,
+  );
+});
+
 test('a note total opens its note', async () => {
   const {context} = await createHistory({'2026-01-12': [true]});
   await openRecord(context);

@@ -84,10 +84,15 @@ test('panning a zoomed question does not choose the region under the finger', ()
     await openChoiceQuestion(phone);
     await phone.pinch(phone.page.getByTestId('question-viewport'), 2);
 
-    await phone.drag(phone.getButton(/^Option 1/), [
-      {x: 0.4, y: 0.5},
-      {x: 0.6, y: 0.5},
-    ]);
+    // The finger rests before it lifts, because Chromium swallows the tap that follows a fling.
+    await phone.drag(
+      phone.getButton(/^Option 1/),
+      [
+        {x: 0.4, y: 0.5},
+        {x: 0.6, y: 0.5},
+      ],
+      () => phone.page.waitForTimeout(500),
+    );
     await phone.tapButton(/^Option 2/);
 
     await phone.waitForText('Correct');
@@ -105,4 +110,19 @@ test('a swipe pages the Study Record to the previous week', () =>
 
     await phone.page.getByRole('button', {name: 'Next week', disabled: false}).waitFor();
     assert.equal(await phone.page.getByRole('dialog').count(), 0);
+  }));
+
+test('a return to the foreground with the permission newly granted schedules the reminder', () =>
+  withPhone({library: 'sample'}, async phone => {
+    const waitForReminderCount = (expectedCount: number) =>
+      phone.page.waitForFunction(
+        count => window.preview.adapters.reminderScheduler.getPendingReminders().length === count,
+        expectedCount,
+      );
+    await phone.updateDevice({notificationPermission: 'denied'});
+    await waitForReminderCount(0);
+
+    await phone.updateDevice({notificationPermission: 'granted'});
+
+    await waitForReminderCount(1);
   }));

@@ -81,7 +81,7 @@ function RecordBody({overview, onOpenNote}: RecordBodyProps): ReactElement {
       </Card>
       <CalendarCard today={today} bounds={range} onOpenDay={openDay} />
       <SectionTitle title="By note">
-        <Text variant="caption" color="secondaryText">
+        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
           {formatCount(getSolvedCount(allTimeCounts), 'answer')} in all
         </Text>
       </SectionTitle>

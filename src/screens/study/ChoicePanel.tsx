@@ -21,7 +21,7 @@ export function ChoicePanel({buttonOptions, onSelect, onReveal}: ChoicePanelProp
   const hasButtons = buttonOptions.length > 0;
   return (
     <BottomBar>
-      <Text variant="caption" color="secondaryText" isCentered>
+      <Text variant="caption" color="secondaryText" isCentered maxFontSizeMultiplier={1.4}>
         {hasButtons ? 'Tap your answer, or its number' : 'Tap your answer in the question'}
       </Text>
       {hasButtons && (

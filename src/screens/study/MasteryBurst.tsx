@@ -15,7 +15,10 @@ import {useTheme} from '../../theme/ThemeProvider';
 import {RADIUS} from '../../theme/tokens';
 
 const BURST_DURATION_MS = 1100;
-const PARTICLE_COUNT = 14;
+const PARTICLE_COUNT = 18;
+// The trophy is at the left edge of the footer, so the leaves fan up and to the right.
+const FIRST_ANGLE_DEGREES = -98;
+const FAN_DEGREES = 76;
 const PARTICLE_COLOR_KEYS = ['green', 'orange', 'blue', 'pink'] as const;
 
 /** A trophy that pops in and scatters small leaves. With reduced motion it only appears. */
@@ -50,8 +53,8 @@ export function MasteryBurst({size}: {size: number}): ReactElement {
 function Particle({index, progress}: {index: number; progress: SharedValue<number>}): ReactElement {
   const {scheme} = useTheme();
   const colorKey = PARTICLE_COLOR_KEYS[index % PARTICLE_COLOR_KEYS.length] ?? 'green';
-  const angle = (index / PARTICLE_COUNT) * 360;
-  const distance = index % 2 === 0 ? 84 : 54;
+  const angle = FIRST_ANGLE_DEGREES + (index / (PARTICLE_COUNT - 1)) * FAN_DEGREES;
+  const distance = 80 + (index % 3) * 55;
   const flightStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [0, 0.85, 1], [1, 1, 0]),
     transform: [{rotate: `${angle}deg`}, {translateX: progress.get() * distance}],

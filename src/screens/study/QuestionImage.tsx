@@ -1,5 +1,5 @@
 import {useEffect, type ReactElement, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 
 import {StoredImage} from '../../components/StoredImage';
@@ -56,8 +56,24 @@ export function QuestionImage({
   );
 }
 
+/**
+ * Decodes an image into the memory cache before its turn. Android keys that cache on the view's
+ * size, so the invisible view has the size of a full-width card.
+ */
+export function PreloadedImage({question}: {question: Question}): ReactElement {
+  const styles = useStyles();
+  const width = useWindowDimensions().width - 2 * (SPACING.lg + PAPER_MARGIN);
+  const height = (width * question.imageHeight) / question.imageWidth;
+  return (
+    <View aria-hidden style={styles.invisible}>
+      <StoredImage uri={question.imageUri} allowDownscaling={false} style={{width, height}} />
+    </View>
+  );
+}
+
 const useStyles = createStyleHook(({colors}) => ({
   fill: {flex: 1},
+  invisible: {position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0},
   paper: {
     position: 'absolute',
     inset: -PAPER_MARGIN,

@@ -70,7 +70,7 @@ export function ResultPanel({
         >
           {answers.map(({label, text}) => (
             <View key={label}>
-              <Text variant="caption" color="secondaryText">
+              <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
                 {label}
               </Text>
               <Text variant="cardTitle">{text}</Text>

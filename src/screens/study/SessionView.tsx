@@ -5,7 +5,6 @@ import {useStore} from 'zustand';
 import {ErrorState} from '../../components/ErrorState';
 import {LoadingState} from '../../components/LoadingState';
 import {Screen} from '../../components/Screen';
-import {StoredImage} from '../../components/StoredImage';
 import {useLiveQuery} from '../../context/useLiveQuery';
 import {
   getCurrentStep,
@@ -16,6 +15,7 @@ import {
 import {loadStudyQuestions, type StudyStart} from '../../services/study';
 import {createStudySessionStore} from '../../stores/studySessionStore';
 import {DividerStep} from './DividerStep';
+import {PreloadedImage} from './QuestionImage';
 import {QuestionStep} from './QuestionStep';
 import {StudyHeader} from './StudyHeader';
 import {SummaryStep} from './SummaryStep';
@@ -43,6 +43,8 @@ export function SessionView({title, plan, onExit}: SessionViewProps): ReactEleme
   }, [query.data, store]);
 
   const loadedQuestions = query.data?.questions ?? [];
+  const nextId = upcomingIds[step.kind === 'question' ? 1 : 0];
+  const nextQuestion = loadedQuestions.find(({id}) => id === nextId);
   const headerProps = {title, ...getProgress(session)};
 
   function renderStep() {
@@ -94,19 +96,11 @@ export function SessionView({title, plan, onExit}: SessionViewProps): ReactEleme
 
   return (
     <View style={styles.frame}>
-      <View aria-hidden style={styles.preloaded}>
-        {loadedQuestions.map(({id, imageUri}) => (
-          <StoredImage key={id} uri={imageUri} allowDownscaling={false} style={styles.frame} />
-        ))}
-      </View>
+      {nextQuestion && <PreloadedImage question={nextQuestion} />}
       {renderStep()}
       <TouchGuard key={touchGuardKey.join()} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  frame: {flex: 1},
-  // Loading an image here puts it in the memory cache, decoded, before its turn.
-  preloaded: {position: 'absolute', width: 16, height: 16, opacity: 0, pointerEvents: 'none'},
-});
+const styles = StyleSheet.create({frame: {flex: 1}});

@@ -13,7 +13,5 @@ export function TouchGuard(): ReactNode {
     const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
   }, []);
-  return (
-    isActive && <View collapsable={false} testID="touch-guard" style={StyleSheet.absoluteFill} />
-  );
+  return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
