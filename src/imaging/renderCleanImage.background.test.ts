@@ -117,6 +117,17 @@ describe('background cleaning without the model', () => {
     expect(measureRegion(image, QUESTION_RECT).mean).toBeGreaterThan(190);
   });
 
+  it('does not invert a question that is mostly a dark picture', async () => {
+    const greys = ['#101010', '#282828', '#404040', '#585858', '#E0E0E0'];
+    const stripes = Array.from({length: 92}, (_, index) =>
+      printRect({x: 10 + 5 * index, y: 104, width: 5, height: 210}, greys[index % greys.length]),
+    );
+
+    const image = await cleanPage(drawPage([printQuestion(), ...stripes]));
+
+    expect(measureRegion(image, {x: 211, y: 150, width: 3, height: 100}).mean).toBeLessThan(60);
+  });
+
   it.each([
     {width: 1, height: 1},
     {width: 2000, height: 3},

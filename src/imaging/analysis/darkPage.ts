@@ -4,6 +4,7 @@ import {getLuminance} from '../pixels';
 const TILE_EDGE = 8;
 /** Luminances, 0–255. */
 const MAX_DARK_MEDIAN = 110;
+const MAX_GROUND_SPREAD = 5;
 /** Keeps the few tiles on a strong edge, such as a shadow's, from outvoting the text. */
 const MAX_VOTE = 100;
 
@@ -21,8 +22,8 @@ vec4 main(vec2 position) {
 }`;
 
 /**
- * Tells light text on a dark ground from a dim photo of paper. Both are dark overall, so each tile
- * votes on whether its marks are lighter or darker than its median.
+ * Detects light text on a dark ground. Most tiles must be dark and flat, unlike a dark picture's,
+ * and their marks must be lighter than their median, unlike those of a dim photo of paper.
  */
 export function isDarkPage(samples: RgbaImage): boolean {
   let voteBalance = 0;
@@ -34,7 +35,8 @@ export function isDarkPage(samples: RgbaImage): boolean {
       const lightContrast = luminances[luminances.length - 1]! - median;
       const darkContrast = median - luminances[0]!;
       voteBalance += Math.max(-MAX_VOTE, Math.min(MAX_VOTE, lightContrast - darkContrast));
-      darkTileBalance += median < MAX_DARK_MEDIAN ? 1 : -1;
+      const isFlat = median - luminances[luminances.length >> 3]! <= MAX_GROUND_SPREAD;
+      darkTileBalance += isFlat && median < MAX_DARK_MEDIAN ? 1 : -1;
     }
   }
   return voteBalance > MAX_VOTE / 2 && darkTileBalance > 0;

@@ -15,7 +15,7 @@ import {
 } from './grid';
 import {inpaintGrid} from './inpaintGrid';
 import {dilateGrid, erodeGrid, findSmoothCells} from './morphology';
-import {findRegions, markRegions} from './regions';
+import {markRegions, selectRegions} from './regions';
 import {MASK_FILL_CHANNEL, MASK_PRINT_CHANNEL} from './segmentHandwriting';
 
 export interface Figures {
@@ -33,7 +33,7 @@ const MIN_FLAT_RATIO = 0.95;
 const MIN_MEAN_FILL_PROBABILITY = 0.2;
 const MIN_MEAN_PRINT_PROBABILITY = 0.7;
 /** A dark region with more of its cells on the crop's border is a strip of desk. */
-const MAX_BORDER_FRACTION = 0.25;
+const MAX_BORDER_FRACTION = 0.2;
 /** A smaller region is a bold glyph or a bullet, which is toned as text. */
 const MIN_FIGURE_CELL_COUNT = 10;
 
@@ -56,7 +56,8 @@ export function findFigures(background: RgbaImage, mask: RgbaImage | null): Figu
   const paper = channels.map(channel => inpaintGrid(channel, paperCells));
 
   const darkCells = findDarkCells(channels, paper, paperCells);
-  const inkedCells = uniteCells(selectPrintedRegions(darkCells, mask), modelFills);
+  const printedCells = mask === null ? darkCells : selectConfirmedRegions(darkCells, mask);
+  const inkedCells = dropDeskRegions(uniteCells(printedCells, modelFills));
   const figureCells = growFigures(inkedCells);
   const patchCells = uniteCells(figureCells, dilateGrid(inkedCells, 1));
   return {
@@ -74,37 +75,34 @@ export function findFigures(background: RgbaImage, mask: RgbaImage | null): Figu
 function findModelFills(mask: RgbaImage, luminance: Grid): Grid {
   const fill = extractChannel(mask, MASK_FILL_CHANNEL);
   const flatCells = findSmoothCells(luminance, MIN_FLAT_RATIO);
-  const flatFills = findRegions(flatCells).filter(
+  const flatFills = selectRegions(
+    flatCells,
     region => computeMean(fill, region) >= MIN_FLAT_FILL_PROBABILITY,
   );
   const likelyFills = markCells(fill, index => fill.values[index]! > MIN_FILL_PROBABILITY);
-  return uniteCells(markRegions(fill, flatFills), subtractCells(likelyFills, flatCells));
+  return uniteCells(flatFills, subtractCells(likelyFills, flatCells));
 }
 
-/** Drops the desk, and whatever the model does not confirm: stains, wrinkles and scribbles. */
-function selectPrintedRegions(cells: Grid, mask: RgbaImage | null): Grid {
-  const regions = findRegions(cells).filter(
-    region =>
-      region.filter(index => isOnBorder(cells, index)).length <=
-      MAX_BORDER_FRACTION * region.length,
-  );
-  if (mask === null) {
-    return markRegions(cells, regions);
-  }
+/** Drops what the model does not confirm as print: stains, wrinkles and scribbles. */
+function selectConfirmedRegions(cells: Grid, mask: RgbaImage): Grid {
   const fill = extractChannel(mask, MASK_FILL_CHANNEL);
   const print = extractChannel(mask, MASK_PRINT_CHANNEL);
-  const confirmedRegions = regions.filter(
+  return selectRegions(
+    cells,
     region =>
       computeMean(fill, region) >= MIN_MEAN_FILL_PROBABILITY ||
       computeMean(print, region) >= MIN_MEAN_PRINT_PROBABILITY,
   );
-  return markRegions(cells, confirmedRegions);
+}
+
+function dropDeskRegions(cells: Grid): Grid {
+  return selectRegions(cells, region => {
+    const borderCellCount = region.filter(index => isOnBorder(cells, index)).length;
+    return borderCellCount <= MAX_BORDER_FRACTION * region.length;
+  });
 }
 
 function growFigures(inkedCells: Grid): Grid {
-  const regions = findRegions(inkedCells).filter(region => region.length >= MIN_FIGURE_CELL_COUNT);
-  const cells = markRegions(inkedCells, regions);
-  return regions.length === 0
-    ? cells
-    : erodeGrid(dilateGrid(cells, FIGURE_GAP_RADIUS), FIGURE_GAP_RADIUS - FIGURE_MARGIN);
+  const cells = selectRegions(inkedCells, region => region.length >= MIN_FIGURE_CELL_COUNT);
+  return erodeGrid(dilateGrid(cells, FIGURE_GAP_RADIUS), FIGURE_GAP_RADIUS - FIGURE_MARGIN);
 }

@@ -18,6 +18,10 @@ export function findSmoothCells(luminance: Grid, minRatio: number): Grid {
 }
 
 function filterGrid(grid: Grid, radius: number, select: (...values: number[]) => number): Grid {
+  // Most pages have no figure, so most sets of cells are empty.
+  if (grid.values.every(value => value === 0)) {
+    return grid;
+  }
   const {width, height} = grid;
   let {values} = grid;
   for (let pass = 0; pass < radius; pass++) {

@@ -39,3 +39,7 @@ export function markRegions({width, height}: Size, regions: number[][]): Grid {
   }
   return {width, height, values};
 }
+
+export function selectRegions(cells: Grid, isSelected: (region: number[]) => boolean): Grid {
+  return markRegions(cells, findRegions(cells).filter(isSelected));
+}
