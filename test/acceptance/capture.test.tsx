@@ -146,7 +146,7 @@ test('"Save and crop next" returns to the photo with the region below selected',
   typeText('Correct answer', 'Second');
   await pressControl('Save');
 
-  await waitForText('Question saved');
+  await waitForText('2 questions saved');
   expect(await loadSavedQuestions(context)).toMatchObject([{imageHeight: 96}, {imageHeight: 96}]);
 });
 

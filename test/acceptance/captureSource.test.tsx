@@ -56,7 +56,7 @@ test('saving moves on to the next picked photo', async () => {
   await continueToAnswer();
 
   typeText('Correct answer', '42');
-  await pressControl('Save, next photo');
+  await pressControl('Save');
 
   await waitForText('Photo 2 of 2 · 1 saved');
 });

@@ -28,6 +28,7 @@ const useStyles = createStyleHook(({colors}) => ({
     flexDirection: 'row',
     gap: SPACING.xs,
     marginTop: -SPACING.xs,
+    marginBottom: SPACING.xs,
     marginHorizontal: SPACING.lg,
   },
   segment: {flex: 1, height: 3, borderRadius: 2, backgroundColor: colors.border},

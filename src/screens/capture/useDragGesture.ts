@@ -4,8 +4,7 @@ import {useSharedValue} from 'react-native-reanimated';
 import {getDistance} from '../../domain/quad';
 import type {Point} from '../../types/geometry';
 
-/** A touch that stays this close to its start, in viewport points, is a tap. */
-const TAP_DISTANCE = 4;
+const DEFAULT_TAP_DISTANCE = 4;
 
 /** Every callback is a worklet, and every point is in the viewport's coordinates. */
 interface DragCallbacks {
@@ -15,8 +14,14 @@ interface DragCallbacks {
   onFinish(outcome: 'dragged' | 'tapped' | 'cancelled', start: Point): void;
 }
 
-/** A one-finger drag, for use simultaneously with the two-finger zoom. */
-export function useDragGesture({onBegin, onMove, onFinish}: DragCallbacks): PanGesture {
+/**
+ * A one-finger drag, for use simultaneously with the two-finger zoom. A touch that stays within
+ * `tapDistance` viewport points of its start is a tap.
+ */
+export function useDragGesture(
+  {onBegin, onMove, onFinish}: DragCallbacks,
+  tapDistance = DEFAULT_TAP_DISTANCE,
+): PanGesture {
   const touch = useSharedValue<{start: Point; hasMoved: boolean} | null>(null);
 
   function finishDrag(isCancelled: boolean) {
@@ -46,7 +51,7 @@ export function useDragGesture({onBegin, onMove, onFinish}: DragCallbacks): PanG
     .onUpdate(({x, y}) => {
       'worklet';
       const current = touch.get();
-      if (current && (current.hasMoved || getDistance(current.start, {x, y}) > TAP_DISTANCE)) {
+      if (current && (current.hasMoved || getDistance(current.start, {x, y}) > tapDistance)) {
         touch.set({start: current.start, hasMoved: true});
         onMove(current.start, {x, y});
       }

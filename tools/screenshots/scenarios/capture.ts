@@ -3,6 +3,7 @@ import {
   createDiagonal,
   dragOnPhoto,
   dragOnQuestion,
+  getCropEditor,
   getOptionEditor,
   openSource,
   OPTION_BOXES,
@@ -78,6 +79,28 @@ export const scenarios: Scenario[] = [
       await phone.tapButton('Save and crop next');
       await phone.waitForText('1 saved');
       await capture('crop-next');
+    },
+  },
+  {
+    name: 'several-photos',
+    async run(phone, capture) {
+      await openSource(phone);
+      const file = {
+        name: 'screen.png',
+        mimeType: 'image/png',
+        buffer: await phone.page.screenshot(),
+      };
+      await phone.pickFiles(() => phone.tapButton('Gallery'), [file, file]);
+      await getCropEditor(phone).waitFor();
+      await capture('crop-several-photos');
+      await phone.page.evaluate(() => {
+        window.preview.adapters.inferenceRuntime.runCleanUpModel = () => new Promise(() => {});
+      });
+      await phone.tapButton('Confirm');
+      await phone.tapButton('Next');
+      await phone.fillField('Correct answer', '42');
+      await phone.tapButton('Save');
+      await capture('answer-saving');
     },
   },
   {

@@ -5,7 +5,7 @@ import {useStore} from 'zustand';
 import {BottomBar} from '../../../components/BottomBar';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
-import {Icon} from '../../../components/Icon';
+import {Icon, type IconName} from '../../../components/Icon';
 import {Screen} from '../../../components/Screen';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {ShortAnswerField} from '../../../components/ShortAnswerField';
@@ -28,6 +28,7 @@ const TYPE_OPTIONS = [
 
 export interface SaveButton {
   title: string;
+  icon?: IconName;
   /** Called only when the answer is valid. */
   onSave(): void;
 }
@@ -90,6 +91,7 @@ export function AnswerForm({
           <Button
             key={button.title}
             title={button.title}
+            icon={button.icon}
             variant={index === buttons.length - 1 ? 'filled' : 'tonal'}
             isBusy={isSaving && pressedTitle === button.title}
             onPress={() => submitAnswer(button)}
@@ -135,7 +137,7 @@ export function AnswerForm({
 }
 
 const styles = StyleSheet.create({
-  content: {gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md},
+  content: {gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm},
   problem: {flexDirection: 'row', alignItems: 'center', gap: 6},
   fill: {flex: 1},
 });

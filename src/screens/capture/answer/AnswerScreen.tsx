@@ -18,7 +18,7 @@ import {
 import {showToast} from '../../../stores/toastStore';
 import {StepIndicator} from '../StepIndicator';
 import {useGuardedSave} from '../useGuardedSave';
-import {AnswerForm} from './AnswerForm';
+import {AnswerForm, type SaveButton} from './AnswerForm';
 import type {AnswerImage} from './ImageCard';
 
 /** Crop, Clean and Answer. */
@@ -26,15 +26,20 @@ const FLOW_SCREEN_COUNT = 3;
 
 type Destination = 'samePhoto' | 'nextPhoto' | 'exit';
 
-const BUTTON_TITLES: Record<Destination, string> = {
-  samePhoto: 'Save and crop next',
-  nextPhoto: 'Save, next photo',
-  exit: 'Save',
+const BUTTON_LABELS: Record<Destination, Omit<SaveButton, 'onSave'>> = {
+  samePhoto: {title: 'Save and crop next'},
+  nextPhoto: {title: 'Save', icon: 'skip-next'},
+  exit: {title: 'Save'},
 };
 
 export function AnswerScreen(props: ScreenProps<'Answer'>): ReactNode {
   const question = useCaptureStore(state => state.question);
   return question && <DraftAnswer {...props} question={question} />;
+}
+
+function formatSavedMessage(): string {
+  const {savedCount} = useCaptureStore.getState();
+  return savedCount === 1 ? 'Question saved' : `${savedCount} questions saved`;
 }
 
 function useCleanedImage({job, edits}: QuestionDraft): AnswerImage {
@@ -72,8 +77,8 @@ function DraftAnswer({
       Keyboard.dismiss();
       finishQuestion(question);
       if (destination === 'exit') {
+        showToast(target.kind === 'newQuestion' ? formatSavedMessage() : 'Image replaced');
         navigation.pop(FLOW_SCREEN_COUNT);
-        showToast(target.kind === 'newQuestion' ? 'Question saved' : 'Image replaced');
         return;
       }
       if (destination === 'nextPhoto') {
@@ -98,7 +103,7 @@ function DraftAnswer({
       image={image}
       isSaving={save.isRunning}
       buttons={destinations.map(destination => ({
-        title: BUTTON_TITLES[destination],
+        ...BUTTON_LABELS[destination],
         onSave: () => save.run(destination),
       }))}
     />

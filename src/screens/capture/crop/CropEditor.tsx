@@ -21,6 +21,9 @@ import {usePhotoPicture} from './usePhotoPicture';
 /** Leaves room for the handles, and keeps them clear of Android's edge gesture. */
 const PHOTO_PADDING = 20;
 
+/** A tap does nothing here, so a handle follows the finger from its first point of movement. */
+const TAP_DISTANCE = 1;
+
 /** The photo with its crop. A drag runs on the UI thread, and reaches the store when it ends. */
 export function CropEditor({photo}: {photo: SkImage}): ReactElement {
   const {crop, cropMode, savedRegions} = useCaptureStore();
@@ -40,33 +43,36 @@ export function CropEditor({photo}: {photo: SkImage}): ReactElement {
   useEffect(() => corners.set(crop.corners), [corners, crop.corners]);
   useEffect(() => transform.set(IDENTITY_TRANSFORM), [transform, quarterTurns]);
 
-  const dragGesture = useDragGesture({
-    onBegin(start) {
-      'worklet';
-      drag.set(beginCropDrag(cropMode, corners.get(), frame.get(), start));
+  const dragGesture = useDragGesture(
+    {
+      onBegin(start) {
+        'worklet';
+        drag.set(beginCropDrag(cropMode, corners.get(), frame.get(), start));
+      },
+      onMove(start, position) {
+        'worklet';
+        const currentDrag = drag.get();
+        if (currentDrag !== null) {
+          const photoFrame = frame.get();
+          const finger = toContentPoint(photoFrame, position);
+          corners.set(
+            computeDraggedCorners(currentDrag, photoFrame, start, position) ?? corners.get(),
+          );
+          magnifiedPoint.set(getMagnifiedPoint(currentDrag.handle, corners.get(), finger));
+        }
+      },
+      onFinish(outcome) {
+        'worklet';
+        magnifiedPoint.set(null);
+        if (outcome === 'dragged') {
+          scheduleOnRN(setCropCorners, corners.get());
+        } else {
+          corners.set(drag.get()?.startCorners ?? corners.get());
+        }
+      },
     },
-    onMove(start, position) {
-      'worklet';
-      const currentDrag = drag.get();
-      if (currentDrag !== null) {
-        const photoFrame = frame.get();
-        const finger = toContentPoint(photoFrame, position);
-        corners.set(
-          computeDraggedCorners(currentDrag, photoFrame, start, position) ?? corners.get(),
-        );
-        magnifiedPoint.set(getMagnifiedPoint(currentDrag.handle, corners.get(), finger));
-      }
-    },
-    onFinish(outcome) {
-      'worklet';
-      magnifiedPoint.set(null);
-      if (outcome === 'dragged') {
-        scheduleOnRN(setCropCorners, corners.get());
-      } else {
-        corners.set(drag.get()?.startCorners ?? corners.get());
-      }
-    },
-  }).withTestId('crop-drag');
+    TAP_DISTANCE,
+  ).withTestId('crop-drag');
 
   const sceneProps = {picture, quarterTurns, frame, corners};
   return (

@@ -44,6 +44,10 @@ test('a drag outside the box draws a new one', () => {
   );
 });
 
+test('a slipped tap outside the box draws none', () => {
+  expect(dragCrop('box', BOX, {x: 100, y: 300}, {x: 108, y: 308})).toBeNull();
+});
+
 test('a drag inside a box around the whole photo draws a new one', () => {
   expect(dragCrop('box', WHOLE_IMAGE, {x: 100, y: 100}, {x: 300, y: 200})).toEqual(BOX);
 });

@@ -24,6 +24,9 @@ import type {Point, Quad} from '../../../types/geometry';
 /** In viewport points on either side of the outline, which makes a 48-point target. */
 const HANDLE_REACH = 24;
 
+/** In viewport points. A shorter drag is a slipped tap, which must not replace the box. */
+const MIN_DRAW_DISTANCE = 24;
+
 /** A box that covers more of the photo than this is redrawn by any drag that misses its handles. */
 const MAX_MOVABLE_AREA = 0.9;
 
@@ -72,7 +75,7 @@ export function computeDraggedCorners(
   const to = toContentPoint(frame, position);
   if (handle === null) {
     const rect = createRegion([from, to]);
-    return rect && getRectCorners(rect);
+    return rect && getDistance(start, position) >= MIN_DRAW_DISTANCE ? getRectCorners(rect) : null;
   }
   const delta = {x: to.x - from.x, y: to.y - from.y};
   return mode === 'box'
