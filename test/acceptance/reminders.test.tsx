@@ -85,7 +85,7 @@ describe('the schedule', () => {
     await waitForReminders(context, [{body: '2 questions still need review'}]);
 
     await pressButton(/^Restore from a backup/);
-    await pressButton('Restore');
+    await pressButton('Replace');
 
     await waitForReminders(context, [{body: '1 question still needs review'}]);
   });

@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import type {Locator} from 'playwright-core';
 
+import {changeDatabase, openSampleNote} from './support/librarySteps';
 import type {Phone} from './support/Phone';
 import {withPhone} from './support/withPhone';
 
 // The sample note "Midterm" starts with a multiple choice at 0 correct, whose option 2 is right.
 async function openChoiceQuestion(phone: Phone) {
-  await phone.tapButton(/^Biology/);
-  await phone.tapButton(/^Midterm/);
+  await openSampleNote(phone);
   await phone.tapButton('Study');
   // A trial tap waits until the region is still and receives touches.
   await phone.getButton(/^Option 2/).tap({trial: true});
@@ -27,8 +27,7 @@ test('a tap on the correct region is counted, also after a restart', () =>
     await phone.waitForText('6 more to master this question');
 
     await phone.restart();
-    await phone.tapButton(/^Biology/);
-    await phone.tapButton(/^Midterm/);
+    await openSampleNote(phone);
     await phone.waitForText('1 correct');
 
     assert.equal(await phone.getText('0 correct').count(), 0);
@@ -47,15 +46,9 @@ test('a tap outside every region does nothing', () =>
 
 test('a tap inside two regions chooses the smaller', () =>
   withPhone({library: 'sample'}, async phone => {
-    await phone.page.evaluate(async () => {
-      const connection = await window.preview.adapters.database.open();
-      await connection.execute('BEGIN');
-      await connection.execute("UPDATE choiceOptions SET rect = ? WHERE label = 'Lysosome'", [
-        JSON.stringify({x: 0, y: 0, w: 1, h: 1}),
-      ]);
-      await connection.execute('COMMIT');
-    });
-    await phone.restart();
+    await changeDatabase(phone, [
+      `UPDATE choiceOptions SET rect = '{"x":0,"y":0,"w":1,"h":1}' WHERE label = 'Lysosome'`,
+    ]);
     await openChoiceQuestion(phone);
     const small = await getBox(phone.getButton(/^Option 2/));
     const large = await getBox(phone.getButton(/^Option 4/));

@@ -1,16 +1,18 @@
-import type {Scenario} from '../Scenario';
+import {changeDatabase, dismissOverlay} from '../../../test/e2e/support/librarySteps';
+import type {Phone} from '../../../test/e2e/support/Phone';
+import type {Capture, Scenario} from '../Scenario';
 
 export const scenarios: Scenario[] = [
   {
     name: 'history',
     library: 'sample',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await phone.tapButton('Study Record');
       await phone.waitForText('By note');
       await capture('week');
       await phone.tapButton(/: \d+ correct, \d+ missed$/);
       await capture('day');
-      await phone.page.getByRole('button', {name: 'Dismiss'}).tap({position: {x: 20, y: 20}});
+      await dismissOverlay(phone);
       await phone.tapButton('Previous week');
       await phone.tapButton(/show month$/);
       await phone.tapButton('Previous month');
@@ -21,7 +23,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'lapsed',
     library: 'sample',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await phone.setTime(new Date(Date.now() + 10 * 24 * 3_600_000));
       await phone.tapButton('Study Record');
       await phone.waitForText('Nothing solved this week');
@@ -29,8 +31,17 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'deleted-notes',
+    library: 'sample',
+    async run(phone: Phone, capture: Capture): Promise<void> {
+      await changeDatabase(phone, ["DELETE FROM notes WHERE title <> 'Midterm'"]);
+      await phone.tapButton('Study Record');
+      await capture('deleted-notes', () => phone.getText('Deleted notes').scrollIntoViewIfNeeded());
+    },
+  },
+  {
     name: 'empty',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await phone.tapButton('Study Record');
       await phone.waitForText('No study yet');
       await capture('empty');

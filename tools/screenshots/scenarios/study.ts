@@ -1,5 +1,6 @@
+import {changeDatabase} from '../../../test/e2e/support/librarySteps';
 import type {Phone} from '../../../test/e2e/support/Phone';
-import type {Scenario} from '../Scenario';
+import type {Capture, Scenario} from '../Scenario';
 
 const LONG_ANSWER =
   'The vessels that run beside the xylem and move dissolved sugars from the source in the leaves ' +
@@ -22,7 +23,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'session',
     library: 'sample',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await studyBiologyNote(phone, /^Midterm/);
       await capture('choice');
       await phone.tapButton(/^Option 2/);
@@ -74,7 +75,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'undo',
     library: 'sample',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await studyBiologyNote(phone, /^Midterm/);
       await capture('deleted', async () => {
         await phone.tapButton('More options');
@@ -86,7 +87,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'all-correct',
     library: 'sample',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await studyBiologyNote(phone, /^Workbook, chapter 4/);
       await submitAnswer(phone, 'Amylase');
       await phone.tapButton('Next');
@@ -99,8 +100,24 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'failures',
+    library: 'sample',
+    async run(phone: Phone, capture: Capture): Promise<void> {
+      await changeDatabase(phone, [
+        "UPDATE questions SET imageUri = 'images/missing.jpg' WHERE shortAnswer = 'Amylase'",
+      ]);
+      await studyBiologyNote(phone, /^Workbook, chapter 4/);
+      await capture('image-missing');
+      await phone.updateDevice({isDiskFull: true});
+      await phone.fillField('Your answer', 'Amylase');
+      await phone.tapButton('Check');
+      await phone.waitForText('Couldn’t save your answer');
+      await capture('save-failed');
+    },
+  },
+  {
     name: 'empty',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await phone.pressReminder();
       await phone.waitForText('Nothing to study yet');
       await capture('empty');
@@ -109,7 +126,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'reminders',
     library: 'sample',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await phone.tapButton('Settings');
       await phone.updateDevice({notificationPermission: 'denied'});
       await capture('reminders-denied');
