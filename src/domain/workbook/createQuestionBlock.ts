@@ -38,8 +38,8 @@ export function createQuestionBlock(
         questionNumber,
         frame: {...imageFrame, x: x + imageFrame.x, y: figureY + imageFrame.y},
       },
-      ...markers.flatMap(({optionNumber, center}) =>
-        createOptionMarker(optionNumber, {x: x + center.x, y: figureY + center.y}),
+      ...markers.flatMap(({optionNumber, center, diameter}) =>
+        createOptionMarker(optionNumber, {x: x + center.x, y: figureY + center.y}, diameter),
       ),
       ...(spaceHeight >= ANSWER_BLANK.height
         ? createAnswerBlank({x: x + COLUMN_WIDTH, y: y + height})

@@ -52,3 +52,13 @@ test('the second of two columns of options has its numbers to the right', () => 
   const rightMarkers = markers.filter(({center}) => center.x > imageFrame.x + imageFrame.width);
   expect(rightMarkers.map(({optionNumber}) => optionNumber)).toEqual([2, 4]);
 });
+
+test('the numbers of closely set options shrink to stay level with them', () => {
+  const question = {...buildChoiceQuestion(Array(10).fill(''), 0), imageHeight: 400};
+
+  const {imageFrame, markers} = layoutFigure(question, AREA);
+
+  expect(markers.map(({center}) => center.y / imageFrame.height)).toEqual(
+    question.options.map(({rect}) => expect.closeTo(rect.y + rect.h / 2)),
+  );
+});

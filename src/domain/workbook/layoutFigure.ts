@@ -3,13 +3,17 @@ import {fitImage} from './fitImage';
 import {OPTION_MARKER_DIAMETER, type Frame} from './pageElements';
 import type {WorkbookQuestion} from './workbook';
 
+const MARKER_GAP = 0.3;
 /** The distance between the centers of adjacent markers, in millimeters. */
-const MARKER_PITCH = OPTION_MARKER_DIAMETER + 0.4;
+const MARKER_PITCH = OPTION_MARKER_DIAMETER + MARKER_GAP;
+/** Markers shrink as far as this pitch, to stay level with closely set options. */
+const MIN_MARKER_PITCH = 2.2;
 const MARKER_CLEARANCE = 0.6;
 
 export interface OptionMarker {
   optionNumber: number;
   center: Point;
+  diameter: number;
 }
 
 /** A question's image with its option numbers, in millimeters from the figure's top left corner. */
@@ -50,9 +54,16 @@ function layoutWithMarkersBelow(pixelSize: Size, {regions}: RegionRow, area: Siz
   const stripHeight = MARKER_CLEARANCE + MARKER_PITCH;
   const size = fitImage(pixelSize, {...area, height: area.height - stripHeight});
   const y = size.height + MARKER_CLEARANCE + MARKER_PITCH / 2;
-  const markers = spreadItems(regions, ({x, w}) => (x + w / 2) * size.width, area.width).map(
-    ({item: {optionNumber}, position}) => ({optionNumber, center: {x: position, y}}),
-  );
+  const markers = spreadItems(
+    regions,
+    ({x, w}) => (x + w / 2) * size.width,
+    area.width,
+    MARKER_PITCH,
+  ).map(({item: {optionNumber}, position}) => ({
+    optionNumber,
+    center: {x: position, y},
+    diameter: OPTION_MARKER_DIAMETER,
+  }));
   return {imageFrame: {x: 0, y: 0, ...size}, markers, height: size.height + stripHeight};
 }
 
@@ -65,18 +76,23 @@ function layoutWithMarkersBeside(pixelSize: Size, rows: RegionRow[], area: Size)
   const leftColumnCount = columnCount === 2 ? 1 : columnCount;
   const guttersWidth = columnCount * MARKER_PITCH + 2 * MARKER_CLEARANCE;
   const size = fitImage(pixelSize, {...area, width: area.width - guttersWidth});
-  const height = Math.max(size.height, rows.length * MARKER_PITCH);
+  const rowDistances = rows
+    .slice(1)
+    .map((row, index) => (row.centerY - rows[index]!.centerY) * size.height);
+  const rowPitch = Math.max(Math.min(...rowDistances, MARKER_PITCH), MIN_MARKER_PITCH);
+  const height = Math.max(size.height, rows.length * rowPitch);
 
   function getMarkerX(columnIndex: number): number {
     const skippedWidth = columnIndex < leftColumnCount ? 0 : size.width + 2 * MARKER_CLEARANCE;
     return skippedWidth + (columnIndex + 0.5) * MARKER_PITCH;
   }
 
-  const markers = spreadItems(rows, row => row.centerY * size.height, height).flatMap(
+  const markers = spreadItems(rows, row => row.centerY * size.height, height, rowPitch).flatMap(
     ({item: row, position}) =>
       row.regions.map(({optionNumber}, columnIndex) => ({
         optionNumber,
         center: {x: getMarkerX(columnIndex), y: position},
+        diameter: rowPitch - MARKER_GAP,
       })),
   );
   const imageX = leftColumnCount * MARKER_PITCH + MARKER_CLEARANCE;
@@ -104,17 +120,18 @@ function groupIntoRows(regions: Region[]): RegionRow[] {
   return rows;
 }
 
-/** Positions `items` in order along 0 to `length`, near their targets and a marker pitch apart. */
+/** Positions `items` in order along 0 to `length`, near their targets and at least `pitch` apart. */
 function spreadItems<Item>(
   items: Item[],
   getTarget: (item: Item) => number,
   length: number,
+  pitch: number,
 ): {item: Item; position: number}[] {
-  let minPosition = MARKER_PITCH / 2;
+  let minPosition = pitch / 2;
   return items.map((item, index) => {
-    const maxPosition = length - (items.length - index - 0.5) * MARKER_PITCH;
+    const maxPosition = length - (items.length - index - 0.5) * pitch;
     const position = Math.min(Math.max(getTarget(item), minPosition), maxPosition);
-    minPosition = position + MARKER_PITCH;
+    minPosition = position + pitch;
     return {item, position};
   });
 }

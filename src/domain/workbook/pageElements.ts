@@ -79,12 +79,20 @@ export function createRule(
 }
 
 /** Returns an option's number in a circle. */
-export function createOptionMarker(optionNumber: number, center: Point): PageElement[] {
-  const radius = OPTION_MARKER_DIAMETER / 2;
-  const frame = {x: center.x - radius, y: center.y - radius, width: 2 * radius, height: 2 * radius};
+export function createOptionMarker(
+  optionNumber: number,
+  center: Point,
+  diameter = OPTION_MARKER_DIAMETER,
+): PageElement[] {
+  const radius = diameter / 2;
+  const frame = {x: center.x - radius, y: center.y - radius, width: diameter, height: diameter};
   return [
     {kind: 'circle', center, radius, thickness: HAIRLINE_THICKNESS, color: 'accent'},
-    createText(String(optionNumber), frame, {fontSize: 2.2, color: 'accent', align: 'center'}),
+    createText(String(optionNumber), frame, {
+      fontSize: diameter * 0.65,
+      color: 'accent',
+      align: 'center',
+    }),
   ];
 }
 

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 
-import {ErrorState} from '../../components/ErrorState';
+import {EmptyState} from '../../components/EmptyState';
 import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
@@ -16,7 +16,7 @@ export function WorkbookPdfScreen({route}: ScreenProps<'WorkbookPdf'>): ReactEle
   const {PdfViewer, shareService} = useServiceContext();
   const {colors} = useTheme();
   const [pageCount, setPageCount] = useState<number | null>(null);
-  const [error, setError] = useState<unknown>(null);
+  const [hasFailed, setHasFailed] = useState(false);
   const share = useAsyncAction('Couldn’t share the PDF', () => shareService.shareFile(pdf));
 
   const subtitle =
@@ -30,15 +30,21 @@ export function WorkbookPdfScreen({route}: ScreenProps<'WorkbookPdf'>): ReactEle
         </Header>
       }
     >
-      {error === null ? (
+      {hasFailed ? (
+        <EmptyState
+          icon="priority-high"
+          tone="error"
+          title="Couldn’t open the PDF"
+          message="The copy you saved isn’t affected. You can open it from your phone’s Files app."
+          action={{title: 'Try again', icon: 'refresh', onPress: () => setHasFailed(false)}}
+        />
+      ) : (
         <PdfViewer
           path={pdf.path}
           backgroundColor={colors.border}
           onLoad={setPageCount}
-          onError={setError}
+          onError={() => setHasFailed(true)}
         />
-      ) : (
-        <ErrorState title="Couldn’t open the PDF" error={error} onRetry={() => setError(null)} />
       )}
     </Screen>
   );
