@@ -1,6 +1,6 @@
 import {strFromU8, strToU8} from 'fflate';
 
-import type {FileStorage} from '../../src/platform/FileStorage';
+import type {DirectoryEntry, FileStorage} from '../../src/platform/FileStorage';
 import {decodeBase64, encodeBase64} from './base64';
 import type {DeviceState} from './DeviceState';
 
@@ -89,7 +89,7 @@ export function createFakeFileStorage(
   }
 
   async function deletePath(path: string) {
-    const paths = findBytes(path) ? [path] : [path, ...listDescendants(path)];
+    const paths = entries.get(path) === 'directory' ? [path, ...listDescendants(path)] : [path];
     for (const deletedPath of paths) {
       device.freeByteCount += findBytes(deletedPath)?.length ?? 0;
       entries.delete(deletedPath);
@@ -135,9 +135,16 @@ export function createFakeFileStorage(
     },
     async listDirectory(directory) {
       assertDirectory(directory);
-      return listDescendants(directory)
-        .filter(path => getParentPath(path) === directory)
-        .map(path => ({name: path.slice(directory.length + 1), isDirectory: !findBytes(path)}));
+      const children: DirectoryEntry[] = [];
+      entries.forEach((entry, path) => {
+        if (getParentPath(path) === directory) {
+          children.push({
+            name: path.slice(directory.length + 1),
+            isDirectory: entry === 'directory',
+          });
+        }
+      });
+      return children;
     },
     getFreeByteCount: async () => (device.isDiskFull ? 0 : device.freeByteCount),
   };

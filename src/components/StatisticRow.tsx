@@ -32,7 +32,7 @@ export function StatisticRow({statistics, isCentered}: StatisticRowProps): React
             variant="caption"
             color="secondaryText"
             isCentered={isCentered}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.2}
           >
             {label}
           </Text>

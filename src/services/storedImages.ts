@@ -29,7 +29,7 @@ export async function generateImageUri(
   {database}: ServiceContext,
   extension: 'jpg' | 'png',
 ): Promise<string> {
-  return `${IMAGE_DIRECTORY}/${await generateId(database)}.${extension}`;
+  return getImageUri(`${await generateId(database)}.${extension}`);
 }
 
 export function listImageUris(question: QuestionImageUris): string[] {
@@ -49,13 +49,21 @@ export async function deleteStoredImages(
   }
 }
 
-/** Returns the relative path of every file in the image directory. */
-export async function listStoredImages(context: ServiceContext): Promise<string[]> {
+async function listImageFileNames(context: ServiceContext): Promise<string[]> {
   await createImageDirectory(context);
   const entries = await context.fileStorage.listDirectory(
     getStoredImagePath(context, IMAGE_DIRECTORY),
   );
-  return entries.map(entry => `${IMAGE_DIRECTORY}/${entry.name}`);
+  return entries.map(entry => entry.name);
+}
+
+function getImageUri(fileName: string): string {
+  return `${IMAGE_DIRECTORY}/${fileName}`;
+}
+
+/** Returns the relative path of every file in the image directory. */
+export async function listStoredImages(context: ServiceContext): Promise<string[]> {
+  return (await listImageFileNames(context)).map(getImageUri);
 }
 
 /**
@@ -63,12 +71,13 @@ export async function listStoredImages(context: ServiceContext): Promise<string[
  * files before rows. An empty question table may be a lost database, so it then deletes nothing.
  */
 export async function deleteOrphanImages(context: ServiceContext): Promise<void> {
-  const referencedUris = new Set(await selectImageUris(context.database, {kind: 'all'}));
-  if (referencedUris.size > 0) {
-    const storedUris = await listStoredImages(context);
-    await deleteStoredImages(
-      context,
-      storedUris.filter(uri => !referencedUris.has(uri)),
-    );
+  const referencedUris = await selectImageUris(context.database, {kind: 'all'});
+  if (referencedUris.length === 0) {
+    return;
   }
+  const referencedNames = new Set(referencedUris.map(uri => uri.slice(IMAGE_DIRECTORY.length + 1)));
+  const orphanNames = (await listImageFileNames(context)).filter(
+    name => !referencedNames.has(name),
+  );
+  await deleteStoredImages(context, orphanNames.map(getImageUri));
 }

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {Image} from 'react-native';
 
 import {MASTERY_DIVIDER_MESSAGE} from '../../src/domain/mastery';
@@ -200,9 +200,8 @@ describe('Question Detail', () => {
 describe('Search', () => {
   async function searchFor(query: string) {
     await renderApp(context);
-    await pressButton('Search');
-    const field = await screen.findByRole('searchbox');
-    await act(async () => fireEvent.changeText(field, query));
+    await userEvent.press(await screen.findByRole('button', {name: 'Search'}));
+    await userEvent.paste(await screen.findByRole('searchbox'), query);
   }
 
   test('finds a question by the text recognized in its image', async () => {

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 
 import {loadSubjects} from '../../src/services/subjects';
 import {createTestContext} from '../support/createTestContext';
@@ -54,7 +54,7 @@ describe('the subject form', () => {
 
   test('explains a blank name', async () => {
     await openForm('  ');
-    await pressButton('Save');
+    await userEvent.press(screen.getByRole('button', {name: 'Save'}));
     expect(await screen.findByText('Enter a name for the subject.')).toBeOnTheScreen();
   });
 

@@ -37,7 +37,10 @@ export const INITIAL_SCHEMA: readonly string[] = [
     searchText TEXT,
     imageEdits TEXT NOT NULL
   )`,
-  'CREATE INDEX questionsByNote ON questions (noteId, deletedAt, correctCount, lastStudiedAt)',
+  // Covers the counts and the list columns, so that no list reads the wide question rows.
+  `CREATE INDEX questionsByNote ON questions (
+    noteId, deletedAt, correctCount, lastStudiedAt, wrongCount, createdAt, id, thumbnailUri
+  )`,
   'CREATE INDEX unrecognizedQuestions ON questions (createdAt) WHERE searchText IS NULL',
 
   // Derived from a question's searchText, answer and option labels; see searchRepository.

@@ -1,18 +1,14 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useState, type ReactElement} from 'react';
 
-import {Button} from '../../components/Button';
-import {Header} from '../../components/Header';
-import {IconButton} from '../../components/IconButton';
 import {QueryResult} from '../../components/QueryResult';
 import {Screen} from '../../components/Screen';
 import {useBackButton} from '../../components/useBackButton';
-import {useServiceContext} from '../../context/ServiceProvider';
-import {isMastered} from '../../domain/mastery';
 import type {ScreenProps} from '../../navigation/types';
-import {loadNoteDetail, type NoteDetail} from '../../services/libraryDetails';
+import {loadNoteDetail} from '../../services/libraryDetails';
 import {NoteActionBar} from './noteDetail/NoteActionBar';
 import {NoteEmptyState} from './noteDetail/NoteEmptyState';
+import {NoteHeader, SelectionHeader} from './noteDetail/NoteHeaders';
 import {
   filterQuestions,
   QuestionFilterChips,
@@ -21,7 +17,6 @@ import {
 import {QuestionList} from './noteDetail/QuestionList';
 import {SelectionActionBar} from './noteDetail/SelectionActionBar';
 import {useSelection} from './noteDetail/useSelection';
-import {showNoteMenu} from './notes/showNoteMenu';
 import {useEntityQuery} from './shared/useEntityQuery';
 
 export function NoteDetailScreen({navigation, route}: ScreenProps<'NoteDetail'>): ReactElement {
@@ -39,7 +34,6 @@ export function NoteDetailScreen({navigation, route}: ScreenProps<'NoteDetail'>)
   const selection = useSelection();
   const isSelecting = selection.ids !== null;
   const selectedIds = visibleIds.filter(id => selection.ids?.has(id));
-  const isAllSelected = selectedIds.length === visibleIds.length;
   useBackButton(useIsFocused() && isSelecting, selection.endSelection);
 
   const openQuestion = useCallback(
@@ -54,19 +48,11 @@ export function NoteDetailScreen({navigation, route}: ScreenProps<'NoteDetail'>)
   }
 
   const header = isSelecting ? (
-    <Header
-      title={`${selectedIds.length} selected`}
-      exitKind="close"
-      onExit={selection.endSelection}
-    >
-      {visibleIds.length > 0 && (
-        <Button
-          variant="text"
-          title={isAllSelected ? 'Select none' : 'Select all'}
-          onPress={() => selection.selectIds(isAllSelected ? [] : visibleIds)}
-        />
-      )}
-    </Header>
+    <SelectionHeader
+      selection={selection}
+      selectedCount={selectedIds.length}
+      visibleIds={visibleIds}
+    />
   ) : (
     <NoteHeader detail={detail} onSelect={() => selection.selectIds([])} />
   );
@@ -109,33 +95,5 @@ export function NoteDetailScreen({navigation, route}: ScreenProps<'NoteDetail'>)
         )}
       </QueryResult>
     </Screen>
-  );
-}
-
-interface NoteHeaderProps {
-  detail: NoteDetail | undefined;
-  onSelect(): void;
-}
-
-function NoteHeader({detail, onSelect}: NoteHeaderProps): ReactElement {
-  const context = useServiceContext();
-  if (!detail) {
-    return <Header title="" />;
-  }
-  const {note, subject, questions} = detail;
-  const hasQuestions = questions.length > 0;
-  const progress = `${questions.filter(isMastered).length} of ${questions.length} mastered`;
-  return (
-    <Header
-      title={note.title}
-      subtitle={hasQuestions ? `${subject.name} · ${progress}` : subject.name}
-    >
-      {hasQuestions && <IconButton icon="checklist" label="Select questions" onPress={onSelect} />}
-      <IconButton
-        icon="more-vert"
-        label="Note options"
-        onPress={() => showNoteMenu(context, note, questions.length)}
-      />
-    </Header>
   );
 }

@@ -26,7 +26,7 @@ function searchFor(phone: Phone, query: string) {
 export const scenarios: Scenario[] = [
   {
     name: 'first-run',
-    async run(phone, capture) {
+    run: async (phone, capture) => {
       await capture('subjects-empty');
       await phone.tapButton('Add subject');
       await phone.tapButton('Save');
@@ -49,7 +49,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'subjects',
     library: 'sample',
-    async run(phone, capture) {
+    run: async (phone, capture) => {
       await capture('subjects');
       await phone.longPress(phone.getButton(/^Biology/));
       await capture('subject-menu');
@@ -76,7 +76,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'note',
     library: 'sample',
-    async run(phone, capture) {
+    run: async (phone, capture) => {
       await openSampleNote(phone);
       await capture('note');
       await phone.longPress(phone.getButton(/^Question 1,/));
@@ -106,7 +106,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'question',
     library: 'sample',
-    async run(phone, capture) {
+    run: async (phone, capture) => {
       await openSampleNote(phone);
       await phone.tapButton(/^Question 1,/);
       await capture('question');
@@ -124,7 +124,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'search',
     library: 'sample',
-    async run(phone, capture) {
+    run: async (phone, capture) => {
       await phone.tapButton('Search');
       await capture('search-start');
       await searchFor(phone, 'gen');
@@ -136,7 +136,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'extremes',
     library: 'sample',
-    async run(phone, capture) {
+    run: async (phone, capture) => {
       await changeDatabase(phone, [
         `UPDATE subjects SET name = '${LONG_NAME}' WHERE name = 'Biology'`,
         `UPDATE notes SET title = '${LONG_TITLE}' WHERE title = 'Midterm'`,

@@ -77,19 +77,22 @@ const QuestionItem = memo(function QuestionItem({
       onLongPress={() => onToggle(question.id)}
     >
       <MasteryProgress correctCount={question.correctCount} />
-      <Text
-        variant="caption"
-        color="secondaryText"
-        maxFontSizeMultiplier={1.3}
-        style={styles.status}
-      >
-        {!isSelecting && status}
-      </Text>
-      {isSelecting && (
-        <Icon
-          name={isSelected ? 'check-circle' : 'radio-button-unchecked'}
-          color={isSelected ? 'primary' : 'outline'}
-        />
+      {isSelecting ? (
+        <View style={styles.checkMark}>
+          <Icon
+            name={isSelected ? 'check-circle' : 'radio-button-unchecked'}
+            color={isSelected ? 'primary' : 'outline'}
+          />
+        </View>
+      ) : (
+        <Text
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={1.3}
+          style={styles.status}
+        >
+          {status}
+        </Text>
       )}
     </QuestionCard>
   );
@@ -117,7 +120,8 @@ function MasteryDivider(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  status: {flex: 1, textAlign: 'right'},
+  status: {flexGrow: 1, flexBasis: 60, textAlign: 'right'},
+  checkMark: {marginLeft: 'auto'},
   divider: {
     flexDirection: 'row',
     alignItems: 'center',

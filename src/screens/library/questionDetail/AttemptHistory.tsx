@@ -4,7 +4,6 @@ import {useState, type ReactElement} from 'react';
 import {Icon} from '../../../components/Icon';
 import {ListCard} from '../../../components/ListCard';
 import {ListRow} from '../../../components/ListRow';
-import {Text} from '../../../components/Text';
 import {useServiceContext} from '../../../context/ServiceProvider';
 import {capitalize} from '../../../domain/capitalize';
 import {formatRelativeDay, getDay} from '../../../domain/days';
@@ -23,12 +22,8 @@ export function AttemptHistory({attempts, createdAt}: AttemptHistoryProps): Reac
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleAttempts = isExpanded ? attempts : attempts.slice(0, COLLAPSED_ATTEMPT_COUNT);
 
-  function renderTime(day: Day, time: Timestamp) {
-    return (
-      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
-        {capitalize(formatRelativeDay(day, today))}, {format(time, 'HH:mm')}
-      </Text>
-    );
+  function formatTime(day: Day, time: Timestamp) {
+    return `${capitalize(formatRelativeDay(day, today))}, ${format(time, 'HH:mm')}`;
   }
 
   return (
@@ -43,7 +38,7 @@ export function AttemptHistory({attempts, createdAt}: AttemptHistoryProps): Reac
               color={correct ? 'success' : 'error'}
             />
           }
-          trailing={renderTime(day, at)}
+          subtitle={formatTime(day, at)}
         />
       ))}
       {visibleAttempts.length < attempts.length && (
@@ -56,9 +51,8 @@ export function AttemptHistory({attempts, createdAt}: AttemptHistoryProps): Reac
       )}
       <ListRow
         title="Added"
-        subtitle={attempts.length === 0 ? 'Not studied yet' : undefined}
         leading={<Icon name="add-circle-outline" color="secondaryText" />}
-        trailing={renderTime(getDay(createdAt), createdAt)}
+        subtitle={formatTime(getDay(createdAt), createdAt)}
       />
     </ListCard>
   );

@@ -100,7 +100,13 @@ function QuestionResultCard({result, onPress}: QuestionResultCardProps): ReactEl
       onPress={onPress}
     >
       <SubjectIcon subject={subject} size={24} />
-      <Text variant="chip" color="secondaryText" numberOfLines={2} style={styles.parents}>
+      <Text
+        variant="chip"
+        color="secondaryText"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.parents}
+      >
         {subject.name} · {note.title}
       </Text>
       <CorrectCountBadge correctCount={question.correctCount} />

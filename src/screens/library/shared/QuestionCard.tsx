@@ -35,6 +35,7 @@ export function QuestionCard({
 const useStyles = createStyleHook(({colors}) => ({
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,

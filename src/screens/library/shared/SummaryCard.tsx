@@ -53,9 +53,7 @@ export function SummaryCard({
         <View style={styles.row}>
           <SubjectIcon subject={subject} icon={icon} />
           <View style={[styles.fill, hasMenuButton && styles.besideMenuButton]}>
-            <Text variant="cardTitle" numberOfLines={3}>
-              {title}
-            </Text>
+            <Text variant="cardTitle">{title}</Text>
             {captions.map(caption => (
               <Text key={caption} variant="caption" color="secondaryText">
                 {caption}
