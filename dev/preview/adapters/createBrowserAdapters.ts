@@ -20,7 +20,7 @@ function downloadShare({bytes, mimeType, fileName}: RecordedShare) {
 }
 
 export async function createBrowserAdapters(): Promise<FakeAdapters> {
-  return createFakeAdapters(loadDeviceState(), {
+  const adapters = createFakeAdapters(loadDeviceState(), {
     ...(await loadPersistence()),
     skia: Skia,
     sqlJs: await initSqlJs({locateFile: fileName => `/static/sqljs/${fileName}`}),
@@ -32,4 +32,12 @@ export async function createBrowserAdapters(): Promise<FakeAdapters> {
     createPdfViewer,
     onShare: downloadShare,
   });
+
+  // A phone reads files off the JavaScript thread, so the screen repaints between two reads.
+  const {readBase64} = adapters.fileStorage;
+  adapters.fileStorage.readBase64 = async path => {
+    await new Promise(resolve => setTimeout(resolve));
+    return readBase64(path);
+  };
+  return adapters;
 }
