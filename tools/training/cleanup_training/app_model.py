@@ -1,5 +1,7 @@
 """The graph that the app runs: rescale the crop by its glyph size, segment it, and scale back."""
 
+from typing import cast
+
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
@@ -19,8 +21,8 @@ def get_size(image: Tensor) -> Tensor:
 
 
 def resize_image(image: Tensor, size: Tensor) -> Tensor:
-    height, width = size.long().unbind()
-    return functional.interpolate(image, (height, width), mode="bilinear")
+    sides = cast("tuple[int, int]", size.long().unbind())  # Scalar tensors stay dynamic.
+    return functional.interpolate(image, sides, mode="bilinear")
 
 
 def floor_to_stride(size: Tensor) -> Tensor:

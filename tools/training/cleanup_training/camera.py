@@ -15,11 +15,11 @@ def compress_jpeg(image: Array, quality: int) -> Array:
 def photograph_patch(random: Random, image: Array, glyph_height: float) -> Array:
     """Return float RGB `image` as uint8 under random lighting, focus, noise and compression."""
     size = len(image)
-    if is_drawn(random, 0.75):
-        contrast = random.uniform(0.35 if is_drawn(random, 0.3) else 0.65, 1)
+    if is_drawn(random, 0.7):
+        contrast = random.uniform(0.35 if is_drawn(random, 0.2) else 0.7, 1)
         image = (image * contrast + (1 - contrast)) * create_lighting(random, size)
         if is_drawn(random, 0.65):
-            image = blur_image(image, random.uniform(0.3, 0.45 + glyph_height / 30))
+            image = blur_image(image, random.uniform(0.3, 0.4 + glyph_height / 30))
         noise = random.standard_normal((size, size), np.float32) * random.uniform(0, 0.018)
         image += cv2.merge([noise] * 3)
     if is_drawn(random, 0.25):

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 import cv2
+import numpy as np
 
 from .camera import photograph_patch
 from .inks import sample_accent_color, sample_pen_color
@@ -15,10 +16,11 @@ from .sampling import (
     choose_item,
     is_drawn,
     sample_log_uniform,
+    sample_noise,
 )
 
 REAL_GLYPH_HEIGHT = 22
-REAL_PAGE_SHARE = 0.55
+REAL_PAGE_SHARE = 0.6
 
 
 @dataclass
@@ -27,27 +29,59 @@ class Corpus:
     generated_pages: list[Page]
 
 
+def choose_real_page(random: Random, corpus: Corpus) -> Page:
+    """Choose a page, preferring those with much handwriting."""
+    weights = np.sqrt([len(page.handwriting_points) + 1 for page in corpus.real_pages])
+    return corpus.real_pages[random.choice(len(weights), p=weights / weights.sum())]
+
+
+def fade_ink(random: Random, patch: Patch) -> None:
+    """Lighten the print or the handwriting, so that darkness alone does not separate them."""
+    target = choose_item(random, (Target.PRINT, Target.PRINT, Target.HANDWRITING))
+    fading = patch.targets[..., target] * random.uniform(0.1, 0.5)
+    patch.image += (1 - patch.image) * cv2.merge([fading] * 3)
+
+
+def drop_colliding_strokes(strokes: Array, patch: Patch) -> Array:
+    """Remove the `strokes` that lie mostly on print, since students write in the gaps."""
+    components: Array = cv2.connectedComponents((strokes > 0).astype(np.uint8))[1]
+    is_text = patch.targets[..., Target.PRINT] - patch.targets[..., Target.FILL] > 0.5
+    overlaps = np.bincount(components.ravel(), is_text.ravel())
+    is_kept = overlaps < 0.15 * np.bincount(components.ravel())
+    return np.asarray(strokes * is_kept[components])
+
+
 def cut_real_patch(random: Random, corpus: Corpus, size: int, scale: float) -> Patch:
-    page = choose_item(random, corpus.real_pages)
-    points = page.handwriting_points if is_drawn(random, 0.65) else page.print_points
+    page = choose_real_page(random, corpus)
+    points = page.handwriting_points if is_drawn(random, 0.75) else page.print_points
     patch = cut_patch(random, page, points, size, scale)
     if is_drawn(random, 0.5):
         # Real pages are contrast-enhanced; a lower exponent restores the look of a raw photo.
         patch.image = 1 - cv2.pow(1 - patch.image, sample_log_uniform(random, 0.8, 1.6))
-    if is_drawn(random, 0.06):
-        patch.image = apply_color(get_darkness(patch.image), sample_accent_color(random))
+    if is_drawn(random, 0.3):
+        fade_ink(random, patch)
+    if is_drawn(random, 0.08):
+        colored = apply_color(get_darkness(patch.image), sample_accent_color(random))
+        patch.image += (colored - patch.image) * patch.targets[..., [Target.PRINT]]
     return patch
 
 
 def add_real_handwriting(random: Random, corpus: Corpus, patch: Patch, scale: float) -> None:
     """Lay the pen strokes of a random real page over `patch`, in a random pen colour."""
-    page = choose_item(random, corpus.real_pages)
+    page = choose_real_page(random, corpus)
     source = cut_patch(random, page, page.handwriting_points, len(patch.image), scale)
     strokes = source.targets[..., Target.HANDWRITING]
+    if is_drawn(random, 0.85):
+        strokes = drop_colliding_strokes(strokes, patch)
     coverage = get_darkness(source.image) * strokes
     coverage *= 1 / max(0.5, float(coverage.max()))
+    if is_drawn(random, 0.35):  # A gel pen is as thick and dense as bold print.
+        coverage = np.minimum(blur_image(coverage, 0.7) * random.uniform(1.3, 2.4), 1)
+        strokes = np.maximum(strokes, coverage > 0.2)
     is_light = patch.image[..., 1] > LIGHT_FILL_LEVEL
     is_light_fill = is_light & (patch.targets[..., Target.FILL] > 0.5)
+    if is_drawn(random, 0.25):  # Pencil lead catches on the grain of the paper.
+        coverage *= np.clip(0.75 + sample_noise(random, coverage.shape, 2) * 0.25, 0.15, 1)
     patch.image *= apply_color(coverage, sample_pen_color(random))
 
     # A stroke that darkens only the halo of print is erased there; the print's core stays.
@@ -68,18 +102,18 @@ def add_show_through(random: Random, corpus: Corpus, patch: Patch, scale: float)
 
 def create_example(random: Random, corpus: Corpus, size: int) -> tuple[Array, Array]:
     """Return a uint8 RGB photo of `size` px and its float targets (see Target)."""
-    scale = sample_log_uniform(random, *((0.75, 1.5) if is_drawn(random, 0.6) else (0.55, 2.4)))
-    if not corpus.generated_pages or is_drawn(random, REAL_PAGE_SHARE):
+    scale = sample_log_uniform(random, *((0.75, 1.15) if is_drawn(random, 0.8) else (0.55, 1.7)))
+    if is_drawn(random, REAL_PAGE_SHARE):
         patch = cut_real_patch(random, corpus, size, scale)
-        overlay_probability = 0.2
+        overlay_probability = 0.3
     else:
         page = choose_item(random, corpus.generated_pages)
         points = page.print_points if is_drawn(random, 0.7) else page.handwriting_points
-        scale = sample_log_uniform(random, 0.7, 1.25)
+        scale = sample_log_uniform(random, 0.7, 1.1)
         patch = cut_patch(random, page, points, size, scale)
-        overlay_probability = 0.35
+        overlay_probability = 0.5
     if is_drawn(random, overlay_probability):
-        add_real_handwriting(random, corpus, patch, scale * random.uniform(0.7, 1.3))
+        add_real_handwriting(random, corpus, patch, sample_log_uniform(random, 0.5, 1.15))
     if is_drawn(random, 0.15):
         add_show_through(random, corpus, patch, scale)
     return photograph_patch(random, patch.image, scale * REAL_GLYPH_HEIGHT), patch.targets

@@ -56,7 +56,7 @@ def count_macs(model: AppModel) -> int:
     with FlopCounterMode(display=False) as counter, torch.no_grad():
         model.estimate_glyph_height(torch.ones(REFERENCE_SHAPE))
         model.segmentation(torch.ones((1, 3, STRIDE, MAX_PIXEL_COUNT // STRIDE**2 * STRIDE)))
-    return counter.get_total_flops() // 2
+    return int(counter.get_total_flops()) // 2
 
 
 def check_output(model: AppModel, serialized: bytes) -> None:

@@ -24,6 +24,6 @@ class GlyphSizeNetwork(nn.Module):
 
     def forward(self, image: Tensor) -> Tensor:
         ink, _ = normalize_lighting(image)
-        votes = self.head(self.layers(ink[:, 3:])).flatten(2)
+        votes: Tensor = self.head(self.layers(ink[:, 3:])).flatten(2)
         log_heights, confidence = votes[:, 0], votes[:, 1].sigmoid() + 1e-4
         return TYPICAL_LOG_HEIGHT + (log_heights * confidence).sum(1) / confidence.sum(1)

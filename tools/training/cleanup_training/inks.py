@@ -11,7 +11,7 @@ PENCIL = (0.45, 0.45, 0.47)
 BLUE_PEN = (0.12, 0.18, 0.58)
 RED_PEN = (0.85, 0.2, 0.25)
 FADED_RED_PEN = (0.92, 0.48, 0.5)
-PENS = (BLACK_PEN, BLACK_PEN, BLACK_PEN, PENCIL, PENCIL, BLUE_PEN, RED_PEN, FADED_RED_PEN)
+PENS = (BLACK_PEN, BLACK_PEN, BLACK_PEN, PENCIL, PENCIL, BLUE_PEN, BLUE_PEN, RED_PEN, FADED_RED_PEN)
 HIGHLIGHTERS = (
     (0.97, 0.97, 0.3),
     (0.82, 0.97, 0.25),
@@ -33,6 +33,8 @@ def sample_highlighter_color(random: Random) -> Array:
 
 def sample_accent_color(random: Random) -> Array:
     hue, saturation, value = random.uniform((0, 0.5, 0.4), (1, 1, 0.85))
+    if is_drawn(random, 0.3):  # Printed red must not be mistaken for a red pen.
+        hue, value = random.normal(0, 0.04) % 1, random.uniform(0.7, 0.95)
     return np.array(colorsys.hsv_to_rgb(hue, saturation, value))
 
 

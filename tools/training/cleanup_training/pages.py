@@ -110,9 +110,9 @@ def load_pages(directory: Path) -> list[Page]:
 
 
 def sample_angle(random: Random) -> float:
-    if is_drawn(random, 0.05):
+    if is_drawn(random, 0.03):
         return float(random.choice([90, 180, 270]) + random.normal(0, 4))
-    return float(random.normal(0, 14 if is_drawn(random, 0.12) else 2))
+    return float(random.normal(0, 12 if is_drawn(random, 0.08) else 2))
 
 
 def cut_patch(random: Random, page: Page, points: Array, size: int, scale: float) -> Patch:
@@ -125,8 +125,8 @@ def cut_patch(random: Random, page: Page, points: Array, size: int, scale: float
     top, left = np.maximum(center - extent * 0.7, 0).astype(int)
     bottom, right = (center + extent * 0.7).astype(int)
 
-    transform = cv2.getRotationMatrix2D((0, 0), sample_angle(random), scale)
-    transform[:, :2] += random.normal(0, 0.035 * scale, (2, 2))
+    transform: Array = cv2.getRotationMatrix2D((0, 0), sample_angle(random), scale)
+    transform[:, :2] += random.normal(0, 0.025 * scale, (2, 2))
     transform[:, 2] = size / 2 - transform[:, :2] @ (center[1] - left, center[0] - top)
     labels = page.labels[top:bottom, left:right]
     targets = cv2.LUT(cv2.merge([labels] * 4), TARGETS_BY_LABEL)

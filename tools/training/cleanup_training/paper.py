@@ -45,7 +45,7 @@ def create_crease(random: Random, size: int) -> Array:
     slope = np.tanh(distance / width) * np.exp(-np.abs(distance) / random.uniform(8, 80))
     strength = 1 + sample_noise(random, (size, size), 50) * random.uniform(0, 0.5)
     depth = valley * random.uniform(-0.08, 0.36) + slope * random.uniform(0.01, 0.14)
-    return 1 - depth * strength
+    return np.asarray(1 - depth * strength)
 
 
 def create_wrinkles(random: Random, size: int) -> Array:
@@ -58,6 +58,18 @@ def create_wrinkles(random: Random, size: int) -> Array:
     light = cv2.Sobel(height, cv2.CV_32F, *((1, 0) if is_drawn(random, 0.5) else (0, 1)))
     light = blur_image(light, random.uniform(0.5, 1.8))
     return np.clip(0.92 + light * (random.uniform(0.025, 0.12) / float(light.std())), 0.45, 1.1)
+
+
+def create_dents(random: Random, size: int) -> Array:
+    """Return the short, soft, dark dashes that deep wrinkles leave."""
+    dents = np.zeros((size, size), np.float32)
+    for _ in range(random.integers(2, size // 12)):
+        steps = random.normal(0, 3, (4, 2)) + random.normal(0, (6, 3))
+        path = (random.random(2) * size + steps.cumsum(0)).astype(np.int32)
+        cv2.polylines(
+            dents, [path], False, (random.uniform(0.1, 0.45),), int(random.integers(1, 5))
+        )
+    return 1 - blur_image(dents, random.uniform(1.2, 3))
 
 
 def create_stain(random: Random, size: int) -> Array:
@@ -75,15 +87,17 @@ def create_lighting(random: Random, size: int) -> Array:
     gray = 1 + sample_noise(random, (size, size), 300) * random.uniform(0, 0.07)
     for _ in range(random.choice([0, 1, 2], p=[0.62, 0.3, 0.08])):
         gray *= create_crease(random, size)
-    if is_drawn(random, 0.16):
+    if is_drawn(random, 0.12):
         gray *= create_wrinkles(random, size)
+        if is_drawn(random, 0.6):
+            gray *= create_dents(random, size)
     if is_drawn(random, 0.3):
         gray *= (
             1 + sample_noise(random, (size, size), random.uniform(2, 6)) * 0.025 * random.random()
         )
     tint = random.uniform(0.45, 0.98) * (1 - random.random(3) * random.uniform(0, 0.25))
     lighting = cv2.merge([gray * float(channel) for channel in tint])
-    if is_drawn(random, 0.4):
+    if is_drawn(random, 0.3):
         lighting *= create_shadow(random, size)
     if is_drawn(random, 0.08):
         lighting *= create_stain(random, size)

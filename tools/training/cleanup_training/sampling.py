@@ -31,6 +31,20 @@ def sample_noise(random: Random, shape: Sequence[int], cell_size: float) -> Arra
     return cv2.resize(grid, (width, height), interpolation=cv2.INTER_CUBIC)
 
 
+def sample_warp(
+    random: Random, size: int, cell_size: float, amplitude: float
+) -> tuple[Array, Array]:
+    """Return the x and y maps of an elastic distortion of a square, for `cv2.remap`."""
+    axis = np.arange(size, dtype=np.float32)
+    x_offset, y_offset = (sample_noise(random, (size, size), cell_size) for _ in range(2))
+    return axis + x_offset * amplitude, axis[:, None] + y_offset * amplitude
+
+
+def warp_layer(random: Random, layer: Array, cell_size: float, amplitude: float) -> Array:
+    x, y = sample_warp(random, len(layer), cell_size, amplitude)
+    return cv2.remap(layer, x, y, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE)
+
+
 def blur_image(image: Array, sigma: float) -> Array:
     return cv2.GaussianBlur(image, (0, 0), sigma)
 

@@ -10,7 +10,7 @@ import numpy as np
 import torch
 from torch import Tensor
 from torch.nn import functional
-from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
+from torch.optim.swa_utils import AveragedModel
 
 from .examples import Corpus, create_example
 from .muon import Muon
@@ -20,12 +20,15 @@ from .sampling import Array
 from .weights import Progress, load_weights, save_weights
 
 # (patch count, patch size). Small patches add variety; large ones teach fills and shadows.
-BATCH_SHAPES = ((12, 160), (8, 192), (12, 160), (5, 256), (8, 192), (3, 352))
+BATCH_SHAPES = ((14, 160), (10, 192), (14, 160), (6, 256), (10, 192), (3, 384))
 WARM_UP_STEPS = 40
 SAVE_INTERVAL_STEPS = 300
+# The saved weights are an exponential moving average over about 170 steps.
+AVERAGING_INTERVAL_STEPS = 5
+AVERAGING_RATE = 0.03
 ADAM_LEARNING_RATE_RATIO = 0.3
-PRINT_WEIGHT = 2.0
-OUTPUT_WEIGHTS = torch.tensor([0.3, 1.0, 0.4])
+PRINT_WEIGHT = 1.5
+OUTPUT_WEIGHTS = torch.tensor([0.3, 1.0, 0.3])
 
 
 def weigh_pixels(photo: Array, targets: Array) -> Array:
@@ -93,7 +96,7 @@ def main() -> None:
         load_weights(network, arguments.weights) if arguments.weights.exists() else Progress()
     )
     network.to(memory_format=torch.channels_last)  # type: ignore[call-overload]
-    average = AveragedModel(network, multi_avg_fn=get_ema_multi_avg_fn(0.97))
+    average = AveragedModel(network, avg_fn=lambda mean, value, _: mean.lerp(value, AVERAGING_RATE))
     kernels = {
         name: parameter
         for name, parameter in network.named_parameters()
@@ -116,7 +119,7 @@ def main() -> None:
         adam.param_groups[0]["lr"] = learning_rate * ADAM_LEARNING_RATE_RATIO
         adam.step()
         muon.step(learning_rate)
-        if run_step % 5 == 0:
+        if run_step % AVERAGING_INTERVAL_STEPS == 0:
             average.update_parameters(network)
 
         losses.append(loss.item())

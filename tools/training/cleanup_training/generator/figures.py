@@ -1,5 +1,6 @@
 """Graphs, geometry, tables and charts."""
 
+from collections.abc import Callable
 from itertools import pairwise, product
 
 import numpy as np
@@ -12,7 +13,15 @@ from .fonts import sample_font
 from .text import fill_panel
 from .words import sample_number, sample_word
 
-CURVES = (np.sin, np.square, np.tanh, np.exp, np.abs, np.positive, lambda x: x**3 - 2 * x)
+CURVES: tuple[Callable[[Array], Array], ...] = (
+    np.sin,
+    np.square,
+    np.tanh,
+    np.exp,
+    np.abs,
+    np.positive,
+    lambda x: x**3 - 2 * x,
+)
 
 
 def draw_arrow(canvas: Canvas, line: Array) -> None:
@@ -144,3 +153,17 @@ def draw_bar_chart(canvas: Canvas, box: Box) -> None:
         canvas.draw_path(outline, canvas.ink, 2)
     draw_arrow(canvas, box.map_points([(0, 1), (1, 1)]))
     draw_arrow(canvas, box.map_points([(0, 1), (0, 0)]))
+
+
+def draw_node_diagram(canvas: Canvas, box: Box) -> None:
+    """Draw circled numbers joined by lines, which resemble a student's circled answers."""
+    random = canvas.random
+    centers = box.map_points(random.uniform(0.1, 0.9, (random.integers(3, 9), 2)))
+    color, width = canvas.sample_ink(0.25), canvas.sample_line_width()
+    font = canvas.font.font_variant(size=EM * random.uniform(0.65, 1))
+    for edge in pairwise(centers):
+        canvas.draw_path(np.array(edge), color, width, is_drawn(random, 0.4))
+    radius = font.size * random.uniform(0.7, 1.1)
+    for center in centers:
+        canvas.draw.circle(center.tolist(), radius, "white", color, width)
+        canvas.draw_label(center, str(random.integers(30)), font, canvas.ink)

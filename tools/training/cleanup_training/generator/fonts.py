@@ -32,7 +32,7 @@ FONT_PATTERNS = {
         "NanumSquare[RBL].ttf",
         "Un[DG][or][ta]*.ttf",
     ),
-    "chinese": (NOTO, "uming.ttc", "ukai.ttc", "LXGWWenKai-*.ttf"),
+    "chinese": (NOTO, "uming.ttc", "ukai.ttc", "ukai.ttc", "ukai.ttc", "LXGWWenKai-*.ttf"),
     "japanese": (NOTO, "ipa[gm].ttf", "KleeOne-*.ttf"),
     "symbols": (NOTO,),
     "latin_pen": (

@@ -14,12 +14,20 @@ from ..sampling import (
     is_drawn,
     sample_log_uniform,
     sample_noise,
+    sample_warp,
+    warp_layer,
 )
 from .canvas import EM, PAGE_SIZE, Box, Canvas
-from .figures import draw_bar_chart, draw_geometry, draw_graph, draw_table
-from .pen import create_highlights, create_pen_coverage, warp_layer
+from .figures import draw_bar_chart, draw_geometry, draw_graph, draw_node_diagram, draw_table
+from .pen import create_highlights, create_pen_coverage
 from .pictures import draw_illustration, draw_photograph
-from .text import draw_framed_paragraph, draw_heading, draw_paragraph
+from .text import (
+    draw_display_formulas,
+    draw_framed_paragraph,
+    draw_heading,
+    draw_option_panels,
+    draw_paragraph,
+)
 
 
 def reserve_blank(canvas: Canvas, box: Box) -> None:
@@ -27,16 +35,19 @@ def reserve_blank(canvas: Canvas, box: Box) -> None:
 
 
 BLOCK_FREQUENCIES = {
-    draw_paragraph: 10,
+    draw_paragraph: 13,
     draw_framed_paragraph: 2,
-    draw_heading: 2,
+    draw_heading: 3,
+    draw_option_panels: 1,
+    draw_display_formulas: 1,
+    draw_node_diagram: 1,
     draw_graph: 2,
     draw_geometry: 3,
     draw_table: 2,
     draw_bar_chart: 1,
     draw_photograph: 1,
     draw_illustration: 1,
-    reserve_blank: 3,
+    reserve_blank: 4,
 }
 BLOCKS = [block for block, frequency in BLOCK_FREQUENCIES.items() for _ in range(frequency)]
 
@@ -44,6 +55,10 @@ BLOCKS = [block for block, frequency in BLOCK_FREQUENCIES.items() for _ in range
 def draw_blocks(canvas: Canvas) -> None:
     random = canvas.random
     top = EM * 0.5
+    if is_drawn(random, 0.1):
+        box = Box(EM, EM, PAGE_SIZE - EM, PAGE_SIZE * random.uniform(0.6, 0.95))
+        choose_item(random, (draw_photograph, draw_photograph, draw_option_panels))(canvas, box)
+        top = box.bottom + EM
     while top < PAGE_SIZE - 4 * EM:
         bottom = min(top + EM * random.uniform(4, 13), PAGE_SIZE - EM * 0.5)
         split = PAGE_SIZE * random.uniform(0.35, 0.65)
@@ -68,11 +83,22 @@ def find_strokes(darkness: Array) -> Array:
     return np.asarray(darkness > np.maximum(0.09, peak * 0.4))
 
 
+def bend_page(random: Random, image: Array, labels: Array) -> tuple[Array, Array]:
+    """Curve some pages as paper does, so that a line need not be straight to be print."""
+    if is_drawn(random, 0.6):
+        return image, labels
+    x, y = sample_warp(random, len(image), 300, random.uniform(1, 7))
+    return (
+        cv2.remap(image, x, y, cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE),
+        cv2.remap(labels, x, y, cv2.INTER_NEAREST, borderMode=cv2.BORDER_REPLICATE),
+    )
+
+
 def generate_page(random: Random) -> tuple[Array, Array]:
     """Return a uint8 RGB page on white paper, and its labels."""
     canvas = Canvas(random)
     draw_blocks(canvas)
-    size = int(PAGE_SIZE * sample_log_uniform(random, 17, EM) / EM)
+    size = int(PAGE_SIZE * sample_log_uniform(random, 20, 36) / EM)
 
     def resize_layer(layer: Array) -> Array:
         return cv2.resize(layer, (size, size), interpolation=cv2.INTER_AREA)
@@ -96,4 +122,4 @@ def generate_page(random: Random) -> tuple[Array, Array]:
         is_stroke = find_strokes(coverage)
         labels[is_stroke & (labels == Label.PAPER)] = Label.HANDWRITING
         labels[(coverage > 0.05) & is_light_fill] = Label.HANDWRITING_ON_FILL
-    return cv2.convertScaleAbs(image, alpha=255), labels
+    return bend_page(random, cv2.convertScaleAbs(image, alpha=255), labels)

@@ -5,19 +5,35 @@ import numpy as np
 from PIL import Image, ImageDraw
 
 from ..inks import sample_highlighter_color
-from ..sampling import Array, Random, apply_color, blur_image, choose_item, is_drawn, sample_noise
+from ..sampling import (
+    Array,
+    Random,
+    apply_color,
+    blur_image,
+    choose_item,
+    is_drawn,
+    sample_noise,
+    warp_layer,
+)
 from .canvas import EM, PAGE_SIZE, Box, Canvas, create_arc, resample_path, smooth_path
 from .fonts import sample_font
 from .words import sample_word, sample_working
 
 PAGE_SHAPE = (PAGE_SIZE, PAGE_SIZE)
+MARK_KINDS = (
+    *["circle", "underline"] * 3,
+    *("frame", "strike", "tick", "cross", "slash", "scribble", "flourish"),
+)
 
 
-def warp_layer(random: Random, layer: Array, cell_size: float, amplitude: float) -> Array:
-    axis = np.arange(PAGE_SIZE, dtype=np.float32)
-    x = axis + sample_noise(random, PAGE_SHAPE, cell_size) * amplitude
-    y = axis[:, None] + sample_noise(random, PAGE_SHAPE, cell_size) * amplitude
-    return cv2.remap(layer, x, y, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE)
+def sample_loop(random: Random, box: Box) -> Array:
+    """Return a freehand ring around `box`, whose ends miss each other."""
+    start = random.uniform(0, 6.3)
+    radii = box.size / 2 + EM * random.uniform(0.05, 0.5, 2)
+    loop = create_arc(np.zeros(2), radii, start, start + random.uniform(5.6, 8))
+    loop *= np.linspace(1, random.uniform(0.8, 1.25), len(loop))[:, None]
+    shear = np.eye(2) + random.normal(0, 0.1, (2, 2))
+    return np.asarray(loop @ shear + box.map_points((0.5, 0.5)) + random.normal(0, EM * 0.1, 2))
 
 
 def sample_mark_paths(random: Random, word: Box) -> list[Array]:
@@ -29,30 +45,9 @@ def sample_mark_paths(random: Random, word: Box) -> list[Array]:
             box.map_points(fractions) + random.normal(0, EM * 0.1, (len(fractions), 2))
         )
 
-    match choose_item(
-        random,
-        (
-            "circle",
-            "circle",
-            "circle",
-            "underline",
-            "underline",
-            "strike",
-            "tick",
-            "cross",
-            "slash",
-            "scribble",
-            "flourish",
-        ),
-    ):
+    match choose_item(random, MARK_KINDS):
         case "circle":
-            box = choose_item(random, (word, letter))
-            start = random.uniform(0, 6.3)
-            radii = box.size / 2 + EM * random.uniform(0.05, 0.5, 2)
-            loop = create_arc(np.zeros(2), radii, start, start + random.uniform(5.6, 8))
-            loop *= np.linspace(1, random.uniform(0.8, 1.25), len(loop))[:, None]
-            shear = np.eye(2) + random.normal(0, 0.1, (2, 2))
-            return [loop @ shear + jitter_points(box, [(0.5, 0.5)])]
+            return [sample_loop(random, choose_item(random, (word, letter)))]
         case "underline":
             span = Box(word.left, word.top, word.right + EM * random.uniform(0, 9), word.bottom)
             line = resample_path(
@@ -62,6 +57,14 @@ def sample_mark_paths(random: Random, word: Box) -> list[Array]:
             if is_drawn(random, 0.2):
                 line[:, 1] += np.sin(line[:, 0] / random.uniform(3, 8)) * random.uniform(2, 6)
             return [line]
+        case "frame":
+            right, bottom = (
+                word.right + EM * random.uniform(0, 8),
+                word.bottom + EM * random.uniform(0, 3),
+            )
+            frame = Box(word.left - 8, word.top - 8, right, bottom + 8)
+            sides = resample_path(frame.get_outline(), EM * 0.7)
+            return [smooth_path(sides + random.normal(0, 2.5, sides.shape))]
         case "strike":
             return [smooth_path(jitter_points(word, [(-0.1, 0.6), (0.5, 0.5), (1.1, 0.4)]))]
         case "tick":
@@ -105,7 +108,7 @@ def sample_mark_paths(random: Random, word: Box) -> list[Array]:
 def write_lines(random: Random, draw: ImageDraw.ImageDraw, box: Box, script: str) -> None:
     """Fill `box` with handwriting whose glyphs vary in size and position."""
     script = "korean" if script == "korean" and is_drawn(random, 0.6) else "latin"
-    font = sample_font(random, f"{script}_pen", EM * random.uniform(1, 1.9))
+    font = sample_font(random, f"{script}_pen", EM * random.uniform(0.8, 1.7))
     baseline = box.top + font.size * 0.7
     while baseline < box.bottom + EM:
         x, y, slope = box.left + random.uniform(0, EM), baseline, random.normal(0, 0.05)
@@ -122,12 +125,25 @@ def write_lines(random: Random, draw: ImageDraw.ImageDraw, box: Box, script: str
         baseline += font.size * random.uniform(1, 1.8)
 
 
+def write_circled_answer(random: Random, draw: ImageDraw.ImageDraw, box: Box) -> None:
+    """Write an option's number in `box`, and ring it."""
+    center = box.map_points(random.uniform(0.1, 0.9, 2))
+    font = sample_font(random, "latin_pen", EM * random.uniform(0.9, 1.5))
+    draw.text((center[0], center[1]), choose_item(random, "1234512345ABCD"), 255, font, anchor="mm")
+    letter = Box(center[0] - EM / 2, center[1] - EM / 2, center[0] + EM / 2, center[1] + EM / 2)
+    draw.line(sample_loop(random, letter).ravel().tolist(), 255, int(random.integers(2, 4)))
+
+
 def create_pen_coverage(canvas: Canvas, blank_boxes: list[Box]) -> Array:
     """Return the coverage in [0, 1] of one pen, which writes in `blank_boxes` and marks words."""
     random = canvas.random
     writing = Image.new("L", PAGE_SHAPE)
     for box in blank_boxes:
-        write_lines(random, ImageDraw.Draw(writing), box, canvas.script)
+        if is_drawn(random, 0.35):
+            for _ in range(1 + int(box.size[1] / EM / 2)):
+                write_circled_answer(random, ImageDraw.Draw(writing), box)
+        else:
+            write_lines(random, ImageDraw.Draw(writing), box, canvas.script)
     layer = warp_layer(random, np.asarray(writing), 24, random.uniform(1.2, 2.8))
     if is_drawn(random, 0.4):
         layer = np.maximum(cv2.erode(layer, np.ones((2, 2), np.uint8)), layer // 3)
@@ -138,7 +154,9 @@ def create_pen_coverage(canvas: Canvas, blank_boxes: list[Box]) -> Array:
             cv2.polylines(
                 layer, [(path * 16).astype(np.int32)], False, (255,), width, cv2.LINE_AA, 4
             )
-    coverage = warp_layer(random, layer, 55, random.uniform(0.8, 2)) * np.float32(1 / 255)
+    coverage = warp_layer(random, layer, 55, random.uniform(0.3, 2)) * np.float32(1 / 255)
+    if is_drawn(random, 0.25):  # A fineliner or a stylus leaves an even line.
+        return coverage
     pressure = 0.85 + sample_noise(random, PAGE_SHAPE, 30) * random.uniform(0.05, 0.2)
     pressure += sample_noise(random, PAGE_SHAPE, 3) * random.uniform(0, 0.2)
     return np.asarray(blur_image(coverage, 0.7) * np.clip(pressure, 0.3, 1))

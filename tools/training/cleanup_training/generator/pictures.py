@@ -24,7 +24,7 @@ def draw_photograph(canvas: Canvas, box: Box) -> None:
     palette = random.uniform(0.1, 0.85, (5, 1)) + random.normal(0, 0.14, (5, 3))
     photo = np.full((height, width, 3), palette[0], np.float32)
     for layer_radius in (width / 2, width / 8, width / 30):
-        for _ in range(random.integers(4, 3 * width / layer_radius + 5)):
+        for _ in range(random.integers(4, int(3 * width / layer_radius) + 5)):
             center = random.random(2) * box.size
             outline = sample_blob(random, center, layer_radius * random.uniform(0.3, 1))
             color = (random.choice(palette) * random.uniform(0.6, 1.25)).tolist()
@@ -32,6 +32,15 @@ def draw_photograph(canvas: Canvas, box: Box) -> None:
             if is_drawn(random, 0.3):
                 cv2.polylines(photo, [(outline[:40] * 1.3).astype(np.int32)], False, color, 3)
         photo = blur_image(photo, sample_log_uniform(random, 0.5, 1 + layer_radius / 12))
+    # Fur, grass and foliage: many short strokes that must not be mistaken for handwriting.
+    directions = sample_noise(random, photo.shape, 250) * 2
+    for x, y in (
+        random.random((random.integers(width * height // 150), 2)) * (width, height)
+    ).astype(int):
+        angle = directions[y, x] + random.normal(0, 0.3)
+        end = (x, y) + np.array([np.cos(angle), np.sin(angle)]) * random.uniform(5, 50)
+        color = (photo[y, x] * random.uniform(0.65, 1.35)).tolist()
+        cv2.line(photo, (x, y), end.astype(int).tolist(), color, int(random.integers(1, 5)))
     texture = np.clip(sample_noise(random, photo.shape, 150) + 0.3, 0, 1)
     for cell_size in (4, 10, 30, 90):
         photo *= (

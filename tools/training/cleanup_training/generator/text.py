@@ -80,6 +80,9 @@ def draw_paragraph(canvas: Canvas, box: Box, color: Color | None = None) -> None
             if is_drawn(random, 0.025):
                 canvas.draw.line((left, baseline + 8, left + width + gap, baseline + 8), color, 2)
             left += width + gap
+            if is_drawn(random, 0.025) and left < box.right - 3 * EM:
+                canvas.blank_boxes.append(Box(left + EM, baseline - EM, left + 3 * EM, baseline))
+                break
 
 
 def create_rounded_outline(box: Box, radius: float) -> Array:
@@ -108,7 +111,7 @@ def draw_framed_paragraph(canvas: Canvas, box: Box) -> None:
         )
     if not is_filled or is_drawn(random, 0.5):
         canvas.draw_path(
-            outline, canvas.sample_ink(0.3), canvas.sample_line_width(), is_drawn(random, 0.15)
+            outline, canvas.sample_ink(0.45), canvas.sample_line_width(), is_drawn(random, 0.15)
         )
     draw_paragraph(canvas, Box(box.left + 20, box.top + 12, box.right - EM, box.bottom - 12), color)
 
@@ -116,21 +119,43 @@ def draw_framed_paragraph(canvas: Canvas, box: Box) -> None:
 def draw_heading(canvas: Canvas, box: Box) -> None:
     """Draw large text, plain or on badges, above a paragraph."""
     random = canvas.random
-    font = sample_font(random, canvas.script, EM * random.uniform(0.9, 2))
+    font = sample_font(random, canvas.script, EM * random.uniform(0.9, 2.3))
     left = box.left
+    if is_drawn(random, 0.5):
+        rule = box.map_points([(0, 0), (1, 0)]) + np.array([0, font.size * 1.5])
+        canvas.draw_path(rule, canvas.sample_ink(0.7), int(random.integers(2, 8)))
     for _ in range(random.integers(1, 4)):
         text = (
             sample_word(random, canvas.script)
-            if is_drawn(random, 0.6)
-            else str(random.integers(40))
+            if is_drawn(random, 0.4)
+            else f"{random.integers(50):02}"
         )
         badge = Box(
             left, box.top, left + font.getlength(text) + EM * 0.8, box.top + font.size * 1.4
         )
-        color = canvas.sample_ink(0.5)
-        if is_drawn(random, 0.5):
+        color = canvas.sample_ink(0.65)
+        if is_drawn(random, 0.4):
             outline = create_rounded_outline(badge, badge.size.min() * random.uniform(0, 0.5))
             color = fill_panel(canvas, outline, sample_fill_color(random))
         canvas.draw_label(badge.map_points((0.5, 0.5)), text, font, color)
         left = badge.right + 8
     draw_paragraph(canvas, Box(box.left, box.top + font.size * 1.6, box.right, box.bottom))
+
+
+def draw_option_panels(canvas: Canvas, box: Box) -> None:
+    """Draw the wide, pale and mostly empty buttons of a quiz screenshot."""
+    random = canvas.random
+    fill = 1 - (1 - sample_fill_color(random)) * 0.15 - random.uniform(0.04, 0.12)
+    height, radius = EM * random.uniform(1.8, 3.2), EM * random.uniform(0, 0.8)
+    for top in np.arange(box.top, box.bottom - height, height + EM * 0.5).tolist():
+        outline = create_rounded_outline(Box(box.left, top, box.right, top + height), radius)
+        color = fill_panel(canvas, outline, fill)
+        draw_token(canvas, "word", box.left + EM, top + height / 2 + EM * 0.3, canvas.font, color)
+
+
+def draw_display_formulas(canvas: Canvas, box: Box) -> None:
+    """Draw formulas that stand alone, as a student's working does."""
+    random = canvas.random
+    for baseline in np.arange(box.top + 2 * EM, box.bottom - EM, 3.5 * EM).tolist():
+        left = box.left + random.uniform(0, 2) * EM
+        draw_formula(canvas, left, baseline, EM * random.uniform(0.9, 1.4), canvas.ink)

@@ -4,7 +4,7 @@ from string import ascii_letters, ascii_lowercase
 
 from ..sampling import Random, choose_item, is_drawn
 
-SCRIPTS = ("latin", "latin", "latin", "korean", "korean", "chinese", "japanese")
+SCRIPTS = ("latin", "latin", "latin", "korean", "korean", "chinese", "chinese", "japanese")
 LATIN_LETTERS = "eeeeeetttttaaaaooooiiiinnnnssssrrrhhhlllddccuummffppggwwyyb" + ascii_lowercase
 COMMON_HANGUL = "의을를이가은는에서다고한하시오수것값로과때그모두구점있대"
 KANA = "".join(chr(code) for code in (*range(0x3041, 0x3094), *range(0x30A1, 0x30F4)))
@@ -15,6 +15,7 @@ FORMULA_TERMS = (
     r"\int_N^N V\,dV", r"\sum_{V=1}^{N}V", r"\lim_{V\to\infty}", r"\sin V", r"\log_N V",
     r"\overline{AB}", r"\vec{V}", r"\angle ABC", r"N^\circ", r"N\pi", r"\alpha", r"\theta",
     r"\left(\dfrac{V}{N}\right)", r"\left\{V_n\right\}", r"\beta", r"\lambda", r"0.\dot{N}",
+    r"\int_N^{N.N}V(V)\,dV", r"\int", r"V\leq", r"\Sigma_V|\pi_V|", r"\left[\dfrac{N}{V}\right]",
 )  # fmt: skip
 FORMULA_OPERATORS = ("+", "-", "-", "=", "=", r"\times ", r"\div ", r"\leq ", ">", r"\cdot ", ",")
 
