@@ -1,3 +1,5 @@
+import {nextSunday} from 'date-fns/nextSunday';
+
 import {changeDatabase, dismissOverlay} from '../../../test/e2e/support/librarySteps';
 import type {Phone} from '../../../test/e2e/support/Phone';
 import type {Capture, Scenario} from '../Scenario';
@@ -6,6 +8,8 @@ export const scenarios: Scenario[] = [
   {
     name: 'history',
     library: 'sample',
+    // On a Sunday the sample's last days fill the week.
+    device: {clockOffsetMilliseconds: nextSunday(Date.now()).getTime() - Date.now()},
     async run(phone: Phone, capture: Capture): Promise<void> {
       await phone.tapButton('Study Record');
       await phone.waitForText('By note');
