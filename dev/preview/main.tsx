@@ -36,6 +36,8 @@ async function startPreview() {
   }
   const adapters = await createBrowserAdapters();
   if (library === 'sample') {
+    // The sample's dates count back from the clock; simulated failures apply only after it loads.
+    adapters.device.clockOffsetMilliseconds = device?.clockOffsetMilliseconds ?? 0;
     await loadSampleLibrary(await launchApp(adapters));
   }
   Object.assign(adapters.device, device);

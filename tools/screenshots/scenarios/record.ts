@@ -17,7 +17,6 @@ export const scenarios: Scenario[] = [
       await phone.tapButton(/: \d+ correct, \d+ missed$/);
       await capture('day');
       await dismissOverlay(phone);
-      await phone.tapButton('Previous week');
       await phone.tapButton(/show month$/);
       await phone.tapButton('Previous month');
       await capture('month');
