@@ -26,10 +26,11 @@ export interface Figures {
 }
 
 const MIN_FILL_PROBABILITY = 0.5;
-const MIN_FLAT_FILL_PROBABILITY = 0.3;
+/** As a fraction of all cells. A larger flat area is the page itself. */
+const MAX_FLAT_FILL_AREA = 0.4;
 /** Strict, so that even the edge of pale shading divides two flat areas. */
 const MIN_FLAT_RATIO = 0.95;
-/** Either mean confirms a dark region. Text on a stain reaches neither. */
+/** Either mean confirms a region. Text on a stain reaches neither. */
 const MIN_MEAN_FILL_PROBABILITY = 0.2;
 const MIN_MEAN_PRINT_PROBABILITY = 0.7;
 /** A dark region with more of its cells on the crop's border is a strip of desk. */
@@ -48,11 +49,10 @@ const FIGURE_GAP_RADIUS = 4;
 export function findFigures(background: RgbaImage, mask: RgbaImage | null): Figures {
   const channels = [0, 1, 2].map(channel => extractChannel(background, channel));
   const luminance = createGrid(background, index => getLuminance(background.pixels, index) / 255);
-  const modelFills = mask === null ? markRegions(background, []) : findModelFills(mask, luminance);
-  const paperCells = subtractCells(
-    findPaperCells(channels, luminance),
-    dilateGrid(modelFills, FIGURE_MARGIN),
-  );
+  const smoothPaperCells = findPaperCells(channels, luminance);
+  const modelFills =
+    mask === null ? markRegions(background, []) : findModelFills(mask, luminance, smoothPaperCells);
+  const paperCells = subtractCells(smoothPaperCells, dilateGrid(modelFills, FIGURE_MARGIN));
   const paper = channels.map(channel => inpaintGrid(channel, paperCells));
 
   const darkCells = findDarkCells(channels, paper, paperCells);
@@ -71,16 +71,21 @@ export function findFigures(background: RgbaImage, mask: RgbaImage | null): Figu
   };
 }
 
-/** The model often marks only part of a wide fill, so each flat area is decided as a whole. */
-function findModelFills(mask: RgbaImage, luminance: Grid): Grid {
+/**
+ * The model often marks only part of a wide fill, so each flat area is decided as a whole. Single
+ * cells count only off the paper, where they are not the slope of a shadow.
+ */
+function findModelFills(mask: RgbaImage, luminance: Grid, paperCells: Grid): Grid {
   const fill = extractChannel(mask, MASK_FILL_CHANNEL);
   const flatCells = findSmoothCells(luminance, MIN_FLAT_RATIO);
   const flatFills = selectRegions(
     flatCells,
-    region => computeMean(fill, region) >= MIN_FLAT_FILL_PROBABILITY,
+    region =>
+      region.length <= MAX_FLAT_FILL_AREA * fill.values.length &&
+      computeMean(fill, region) >= MIN_MEAN_FILL_PROBABILITY,
   );
   const likelyFills = markCells(fill, index => fill.values[index]! > MIN_FILL_PROBABILITY);
-  return uniteCells(flatFills, subtractCells(likelyFills, flatCells));
+  return uniteCells(flatFills, subtractCells(likelyFills, uniteCells(flatCells, paperCells)));
 }
 
 /** Drops what the model does not confirm as print: stains, wrinkles and scribbles. */

@@ -1,7 +1,7 @@
 import {createDiagonal, selectRadio} from '../../../test/e2e/support/captureSteps';
 import {getCleanCanvas, openClean, waitForMask} from '../../../test/e2e/support/cleanSteps';
 import type {Phone} from '../../../test/e2e/support/Phone';
-import type {Scenario} from '../Scenario';
+import type {Capture, Scenario} from '../Scenario';
 
 const CENTER = {x: 0.5, y: 0.5};
 
@@ -16,7 +16,7 @@ async function showSettings(phone: Phone) {
 export const scenarios: Scenario[] = [
   {
     name: 'tools',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       const canvas = getCleanCanvas(phone);
       await openClean(phone);
       await waitForMask(phone);
@@ -33,7 +33,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'settings',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await openClean(phone);
       await waitForMask(phone);
       await showSettings(phone);
@@ -47,7 +47,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'progress',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await phone.page.evaluate(() => {
         window.preview.adapters.inferenceRuntime.runCleanUpModel = () => new Promise(() => {});
       });
@@ -58,7 +58,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'failure',
     device: {failsInference: true},
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await openClean(phone);
       await capture('model-failed');
     },
