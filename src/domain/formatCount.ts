@@ -1,6 +1,10 @@
+export function inflectNoun(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 1 ? singular : plural;
+}
+
 /** Returns `count` with its noun in agreement: "1 note", "2 notes". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, singular: string, plural?: string): string {
+  return `${count.toLocaleString('en-GB')} ${inflectNoun(count, singular, plural)}`;
 }
 
 export function formatReviewMessage(unmasteredCount: number): string {

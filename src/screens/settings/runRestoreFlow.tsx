@@ -3,10 +3,10 @@ import {format} from 'date-fns/format';
 import {Card} from '../../components/Card';
 import {requestConfirmation} from '../../components/overlay/dialogs';
 import {runWithProgress} from '../../components/overlay/runWithProgress';
-import {StatisticRow} from '../../components/StatisticRow';
+import {StatisticRow, type Statistic} from '../../components/StatisticRow';
 import {Text} from '../../components/Text';
 import type {Backup} from '../../domain/backup/backupSchema';
-import {formatCount} from '../../domain/formatCount';
+import {formatCount, inflectNoun} from '../../domain/formatCount';
 import {sumQuestionCounts} from '../../domain/questionCounts';
 import {restoreBackup} from '../../services/backup/restoreBackup';
 import {stageBackup} from '../../services/backup/stageBackup';
@@ -40,6 +40,10 @@ export async function runRestoreFlow(context: ServiceContext): Promise<void> {
   }
 }
 
+function countRows(rows: unknown[], noun: string): Statistic {
+  return {value: rows.length, label: inflectNoun(rows.length, noun)};
+}
+
 async function confirmRestore(context: ServiceContext, backup: Backup): Promise<boolean> {
   const subjects = await loadSubjects(context);
   const replacesLibrary = subjects.length > 0;
@@ -54,9 +58,9 @@ async function confirmRestore(context: ServiceContext, backup: Backup): Promise<
         <Card padding={SPACING.md} style={{marginVertical: SPACING.xs}}>
           <StatisticRow
             statistics={[
-              {value: backup.subjects.length, label: 'Subjects'},
-              {value: backup.notes.length, label: 'Notes'},
-              {value: backup.questions.length, label: 'Questions'},
+              countRows(backup.subjects, 'Subject'),
+              countRows(backup.notes, 'Note'),
+              countRows(backup.questions, 'Question'),
             ]}
           />
         </Card>

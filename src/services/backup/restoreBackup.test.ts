@@ -93,7 +93,7 @@ test.each([
     await new Promise<void>(resolve => {
       const callMethod = context.fileStorage[methodName];
       const spy = jest.spyOn(context.fileStorage, methodName);
-      spy.mockImplementation((path: string, targetPath: string) => {
+      spy.mockImplementation((path: string, targetPath = '') => {
         if (spy.mock.calls.length < terminatedCall) {
           return callMethod(path, targetPath);
         }

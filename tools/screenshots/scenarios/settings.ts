@@ -1,11 +1,12 @@
-import type {Scenario} from '../Scenario';
+import type {Phone} from '../../../test/e2e/support/Phone';
+import type {Capture, Scenario} from '../Scenario';
 
 const ZIP_MIME_TYPE = 'application/zip';
 
 export const scenarios: Scenario[] = [
   {
     name: 'preferences',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await phone.tapButton('Settings');
       await capture('first-run');
       await phone.tapText('Text recognition');
@@ -28,7 +29,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'backup',
     library: 'sample',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       const pickBackup = (buffer: Buffer) =>
         phone.pickFiles(() => phone.tapText('Restore from a backup'), {
           name: 'backup.zip',

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {Card} from '../../../components/Card';
 import {MasteryProgress} from '../../../components/MasteryProgress';
 import {StatisticRow} from '../../../components/StatisticRow';
+import {inflectNoun} from '../../../domain/formatCount';
 import {MASTERY_CORRECT_COUNT} from '../../../domain/mastery';
 import {SPACING} from '../../../theme/tokens';
 import type {Question} from '../../../types/entities';
@@ -20,7 +21,7 @@ export function ProgressCard({question, attemptCount}: ProgressCardProps): React
       <MasteryProgress correctCount={correctCount} />
       <StatisticRow
         statistics={[
-          {value: attemptCount, label: attemptCount === 1 ? 'Attempt' : 'Attempts'},
+          {value: attemptCount, label: inflectNoun(attemptCount, 'Attempt')},
           {value: wrongCount, label: 'Missed', color: wrongCount > 0 ? 'error' : 'text'},
           {
             value: Math.max(0, MASTERY_CORRECT_COUNT - correctCount),
