@@ -43,5 +43,5 @@ function BottomFade(): ReactElement {
 const styles = StyleSheet.create({
   margin: {padding: SPACING.xs, backgroundColor: PAPER_COLORS.card},
   image: {width: '100%', aspectRatio: THUMBNAIL_ASPECT_RATIO},
-  fade: {position: 'absolute', left: 0, right: 0, bottom: SPACING.xs, height: '14%'},
+  fade: {position: 'absolute', left: 0, right: 0, bottom: SPACING.xs - 1, height: '14%'},
 });

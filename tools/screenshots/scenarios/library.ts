@@ -6,7 +6,7 @@ import {
   openSampleNote,
 } from '../../../test/e2e/support/librarySteps';
 import type {Phone} from '../../../test/e2e/support/Phone';
-import type {Scenario} from '../Scenario';
+import type {Capture, Scenario} from '../Scenario';
 
 const LONG_NAME = 'Advanced Molecular Biology 🧬 생명과학 Y13';
 const LONG_TITLE = 'Second mock examination, paper 2 (calculator) and retake 📝';
@@ -26,7 +26,7 @@ function searchFor(phone: Phone, query: string) {
 export const scenarios: Scenario[] = [
   {
     name: 'first-run',
-    run: async (phone, capture) => {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await capture('subjects-empty');
       await phone.tapButton('Add subject');
       await phone.tapButton('Save');
@@ -49,7 +49,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'subjects',
     library: 'sample',
-    run: async (phone, capture) => {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await capture('subjects');
       await phone.longPress(phone.getButton(/^Biology/));
       await capture('subject-menu');
@@ -76,7 +76,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'note',
     library: 'sample',
-    run: async (phone, capture) => {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await openSampleNote(phone);
       await capture('note');
       await phone.longPress(phone.getButton(/^Question 1,/));
@@ -106,7 +106,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'question',
     library: 'sample',
-    run: async (phone, capture) => {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await openSampleNote(phone);
       await phone.tapButton(/^Question 1,/);
       await capture('question');
@@ -124,7 +124,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'search',
     library: 'sample',
-    run: async (phone, capture) => {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await phone.tapButton('Search');
       await capture('search-start');
       await searchFor(phone, 'gen');
@@ -136,7 +136,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'extremes',
     library: 'sample',
-    run: async (phone, capture) => {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await changeDatabase(phone, [
         `UPDATE subjects SET name = '${LONG_NAME}' WHERE name = 'Biology'`,
         `UPDATE notes SET title = '${LONG_TITLE}' WHERE title = 'Midterm'`,
