@@ -54,7 +54,7 @@ test('the system back button asks before discarding the photo', async () => {
   await waitForText('Confirm');
 
   const [, pressBackButton] = addListener.mock.calls[0]!;
-  act(() => void pressBackButton({type: 'hardwareBackPress', timeStamp: 0}));
+  await act(async () => pressBackButton({type: 'hardwareBackPress', timeStamp: 0}));
 
   await waitForText('Discard this photo?');
 });

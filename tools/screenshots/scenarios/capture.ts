@@ -13,7 +13,7 @@ import {
   waitForRecognition,
 } from '../../../test/e2e/support/captureSteps';
 import type {Phone} from '../../../test/e2e/support/Phone';
-import type {Scenario} from '../Scenario';
+import type {Capture, Scenario} from '../Scenario';
 
 const DAMAGED_FILE = {name: 'damaged.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('damaged')};
 
@@ -28,7 +28,7 @@ async function openAnswer(phone: Phone, cropPath: typeof CHOICE_QUESTION) {
 export const scenarios: Scenario[] = [
   {
     name: 'source',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await openSource(phone);
       await capture('source');
       await phone.updateDevice({cameraPermission: 'denied'});
@@ -42,7 +42,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'crop',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await openSource(phone);
       await photographPhysicsPaper(phone);
       await capture('crop-start');
@@ -62,7 +62,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'short-answer',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await openAnswer(phone, SHORT_QUESTION);
       await phone.tapButton('Save');
       await capture('answer-short-empty');
@@ -83,7 +83,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'several-photos',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await openSource(phone);
       const file = {
         name: 'screen.png',
@@ -105,7 +105,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'choice',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await openAnswer(phone, CHOICE_QUESTION);
       await selectRadio(phone, 'Multiple choice');
       await capture('answer-choice-empty');
@@ -125,7 +125,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'edit',
     library: 'sample',
-    async run(phone, capture) {
+    async run(phone: Phone, capture: Capture): Promise<void> {
       await phone.tapButton(/^Biology/);
       await phone.tapButton(/^Midterm/);
       await phone.tapButton(/^Question 1,/);

@@ -81,7 +81,14 @@ export function AnswerForm({
       {draft.type === 'choice' && problem !== null && (
         <View style={styles.problem}>
           <Icon name="error-outline" size={18} color="error" />
-          <Text role="alert" aria-live="polite" variant="chip" color="error" style={styles.fill}>
+          <Text
+            role="alert"
+            aria-live="polite"
+            variant="chip"
+            color="error"
+            maxFontSizeMultiplier={1.4}
+            style={styles.fill}
+          >
             {problem}
           </Text>
         </View>
