@@ -5,6 +5,7 @@ import {createStyleHook} from '../theme/createStyleHook';
 import {useTheme} from '../theme/ThemeProvider';
 import {RADIUS, SPACING, TOUCH_TARGET_SIZE, TYPOGRAPHY} from '../theme/tokens';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -26,6 +27,7 @@ export function TextField({
   const styles = useStyles();
   const {colors, scheme} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
@@ -53,7 +55,7 @@ export function TextField({
         style={[styles.input, isFocused && styles.focused, !!error && styles.invalid, style]}
       />
       {!!error && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
+        <Text role="alert" variant="caption" color="error">
           {error}
         </Text>
       )}

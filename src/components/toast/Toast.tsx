@@ -1,5 +1,4 @@
 import {useEffect, type ReactElement} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 
 import type {ToastAction} from '../../stores/toastStore';
@@ -13,6 +12,7 @@ import {
 } from '../../theme/tokens';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
+import {useAnnouncement} from '../useAnnouncement';
 
 interface ToastProps {
   message: string;
@@ -27,10 +27,8 @@ export function Toast({message, action}: ToastProps): ReactElement {
     transform: [{translateY: (1 - progress.get()) * SPACING.lg}],
   }));
 
-  useEffect(() => {
-    progress.set(withTiming(1, {duration: MOTION_DURATION_MS}));
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message, progress]);
+  useEffect(() => progress.set(withTiming(1, {duration: MOTION_DURATION_MS})), [progress]);
+  useAnnouncement(message);
 
   return (
     <Animated.View role="status" style={[styles.toast, appearStyle]}>

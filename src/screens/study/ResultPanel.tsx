@@ -1,9 +1,10 @@
-import {useEffect, type ReactElement, type ReactNode} from 'react';
-import {AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {BottomBar} from '../../components/BottomBar';
 import {ButtonRow} from '../../components/ButtonRow';
 import {Text} from '../../components/Text';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {useTheme} from '../../theme/ThemeProvider';
 import {RADIUS, SPACING} from '../../theme/tokens';
 
@@ -43,7 +44,7 @@ export function ResultPanel({
     message,
     ...answers.map(({label, text}) => `${label}: ${text}`),
   ].join('. ');
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(announcement);
 
   return (
     <BottomBar style={[styles.panel, {backgroundColor: colors[`${tone}Container`]}]}>
