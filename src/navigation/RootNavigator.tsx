@@ -25,6 +25,9 @@ import type {RootStackParamList} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// From iOS 26 a swipe anywhere goes back, which would compete with every horizontal drag.
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
+
 function renderInDarkTheme({children}: {children: ReactElement}): ReactElement {
   return <ThemeProvider scheme="dark">{children}</ThemeProvider>;
 }
@@ -37,7 +40,7 @@ function loadStudyRecordScreen() {
 
 export function RootNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Subjects" component={SubjectsScreen} />
       <Stack.Screen name="ReorderSubjects" component={ReorderSubjectsScreen} />
       <Stack.Screen name="Notes" component={NotesScreen} />
