@@ -1,4 +1,5 @@
 import {Skia} from '@shopify/react-native-skia';
+import {AppState, Platform} from 'react-native';
 import type {SurfaceFactory} from '../SurfaceFactory';
 
 /**
@@ -7,9 +8,13 @@ import type {SurfaceFactory} from '../SurfaceFactory';
  */
 export const nativeSurfaceFactory: SurfaceFactory = {
   createSurface(width, height) {
-    const surface = Skia.Surface.MakeOffscreen(width, height);
+    // iOS discards the GPU work of an app in the background, where a save or an export can continue.
+    const canUseGpu = Platform.OS !== 'ios' || AppState.currentState === 'active';
+    const surface = canUseGpu
+      ? Skia.Surface.MakeOffscreen(width, height)
+      : Skia.Surface.Make(width, height);
     if (surface === null) {
-      throw new Error(`Skia could not allocate a GPU surface of ${width}×${height} px.`);
+      throw new Error(`Skia could not allocate a surface of ${width}×${height} px.`);
     }
     return surface;
   },
