@@ -1,6 +1,6 @@
 import {strFromU8, strToU8} from 'fflate';
 
-import type {DirectoryEntry, FileStorage} from '../../src/platform/FileStorage';
+import type {FileStorage} from '../../src/platform/FileStorage';
 import {decodeBase64, encodeBase64} from './base64';
 import type {DeviceState} from './DeviceState';
 
@@ -135,16 +135,9 @@ export function createFakeFileStorage(
     },
     async listDirectory(directory) {
       assertDirectory(directory);
-      const children: DirectoryEntry[] = [];
-      entries.forEach((entry, path) => {
-        if (getParentPath(path) === directory) {
-          children.push({
-            name: path.slice(directory.length + 1),
-            isDirectory: entry === 'directory',
-          });
-        }
-      });
-      return children;
+      return [...entries.keys()]
+        .filter(path => getParentPath(path) === directory)
+        .map(path => path.slice(directory.length + 1));
     },
     getFreeByteCount: async () => (device.isDiskFull ? 0 : device.freeByteCount),
   };

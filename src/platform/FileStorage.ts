@@ -1,8 +1,3 @@
-export interface DirectoryEntry {
-  name: string;
-  isDirectory: boolean;
-}
-
 /** Paths are absolute, without a scheme or percent-encoding. A target's parent must exist. */
 export interface FileStorage {
   /** Persistent storage for the database and the images. */
@@ -23,6 +18,7 @@ export interface FileStorage {
   deletePath(path: string): Promise<void>;
   /** Creates missing parents too. An existing directory is not an error. */
   createDirectory(path: string): Promise<void>;
-  listDirectory(path: string): Promise<DirectoryEntry[]>;
+  /** Returns the names of the files and directories directly inside `path`. */
+  listDirectory(path: string): Promise<string[]>;
   getFreeByteCount(): Promise<number>;
 }

@@ -51,10 +51,7 @@ export async function deleteStoredImages(
 
 async function listImageFileNames(context: ServiceContext): Promise<string[]> {
   await createImageDirectory(context);
-  const entries = await context.fileStorage.listDirectory(
-    getStoredImagePath(context, IMAGE_DIRECTORY),
-  );
-  return entries.map(entry => entry.name);
+  return context.fileStorage.listDirectory(getStoredImagePath(context, IMAGE_DIRECTORY));
 }
 
 function getImageUri(fileName: string): string {

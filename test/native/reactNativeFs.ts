@@ -32,7 +32,3 @@ export async function mkdir(path: string): Promise<void> {
 export function unlink(path: string): Promise<void> {
   return fs.promises.rm(path, {recursive: true});
 }
-
-export function readDir(path: string): Promise<fs.Dirent[]> {
-  return fs.promises.readdir(path, {withFileTypes: true});
-}

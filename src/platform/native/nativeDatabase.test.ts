@@ -5,6 +5,9 @@ import {nativeFileStorage} from './nativeFileStorage';
 jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual('../../../test/native/reactNativeFs'),
 );
+jest.mock('react-native-blob-util', () =>
+  jest.requireActual('../../../test/native/reactNativeBlobUtil'),
+);
 jest.mock('@op-engineering/op-sqlite', () => ({open: jest.fn()}));
 
 const execute = jest.fn();

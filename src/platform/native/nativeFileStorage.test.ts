@@ -3,6 +3,9 @@ import {nativeFileStorage} from './nativeFileStorage';
 jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual('../../../test/native/reactNativeFs'),
 );
+jest.mock('react-native-blob-util', () =>
+  jest.requireActual('../../../test/native/reactNativeBlobUtil'),
+);
 
 const {cacheDirectory} = nativeFileStorage;
 
@@ -32,11 +35,8 @@ test('deleting a directory deletes its contents', async () => {
   expect(await nativeFileStorage.listDirectory(cacheDirectory)).toEqual([]);
 });
 
-test('a listing distinguishes directories from files', async () => {
+test('a listing names the directories and the files', async () => {
   await nativeFileStorage.createDirectory(`${cacheDirectory}/directory`);
   await nativeFileStorage.writeText(`${cacheDirectory}/file`, '');
-  expect(await nativeFileStorage.listDirectory(cacheDirectory)).toEqual([
-    {name: 'directory', isDirectory: true},
-    {name: 'file', isDirectory: false},
-  ]);
+  expect(await nativeFileStorage.listDirectory(cacheDirectory)).toEqual(['directory', 'file']);
 });

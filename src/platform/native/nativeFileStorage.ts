@@ -7,12 +7,12 @@ import {
   LibraryDirectoryPath,
   mkdir,
   moveFile,
-  readDir,
   readFile,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import type {FileStorage} from '../FileStorage';
 import {convertPathToUri} from './filePaths';
 
@@ -38,10 +38,8 @@ export const nativeFileStorage: FileStorage = {
     }
   },
 
-  async listDirectory(path) {
-    const entries = await readDir(path);
-    return entries.map(entry => ({name: entry.name, isDirectory: entry.isDirectory()}));
-  },
+  // Launch lists every image, and react-native-fs would read the attributes of each one.
+  listDirectory: path => BlobUtil.fs.ls(path),
 
   async getFreeByteCount() {
     const {freeSpace} = await getFSInfo();

@@ -7,6 +7,9 @@ import {nativeImagePicker} from './nativeImagePicker';
 jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual('../../../test/native/reactNativeFs'),
 );
+jest.mock('react-native-blob-util', () =>
+  jest.requireActual('../../../test/native/reactNativeBlobUtil'),
+);
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),

@@ -32,9 +32,9 @@ async function movePhotoToCache(uri: string): Promise<string> {
 /** On Android the library leaves a second copy of every gallery photo in the cache. */
 async function deleteLibraryFiles(): Promise<void> {
   const {cacheDirectory, deletePath, listDirectory} = nativeFileStorage;
-  const entries = await listDirectory(cacheDirectory);
-  const libraryFiles = entries.filter(({name}) => name.startsWith(LIBRARY_FILE_PREFIX));
-  await Promise.all(libraryFiles.map(({name}) => deletePath(`${cacheDirectory}/${name}`)));
+  const names = await listDirectory(cacheDirectory);
+  const libraryFileNames = names.filter(name => name.startsWith(LIBRARY_FILE_PREFIX));
+  await Promise.all(libraryFileNames.map(name => deletePath(`${cacheDirectory}/${name}`)));
 }
 
 async function convertResponse(response: ImagePickerResponse): Promise<PhotoPickResult> {
