@@ -37,8 +37,12 @@ export function useDragGesture(
   // `maxPointers(1)` would not do: iOS then ignores the second finger instead of cancelling.
   return Gesture.Pan()
     .minDistance(0)
-    .onBegin(({x, y}) => {
+    .onBegin(({x, y, numberOfPointers}) => {
       'worklet';
+      // iOS reports two fingers that land together to `onTouchesDown` before the pan begins.
+      if (numberOfPointers > 1) {
+        return;
+      }
       touch.set({start: {x, y}, hasMoved: false});
       onBegin({x, y});
     })

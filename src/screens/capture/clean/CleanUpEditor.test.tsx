@@ -125,6 +125,20 @@ describe('drawing', () => {
     expect(editor.edits.strokes).toEqual([]);
   });
 
+  it('draws nothing when two fingers land together', async () => {
+    const editor = await renderEditor();
+
+    act(() =>
+      fireGestureHandler(getByGestureTestId('clean-up-stroke'), [
+        {state: State.BEGAN, x: 66, y: 41, numberOfPointers: 2},
+        {state: State.END, x: 166, y: 91},
+      ]),
+    );
+    await waitForFrames();
+
+    expect(editor.edits.strokes).toEqual([]);
+  });
+
   it('keeps both of two strokes that finish between renders', async () => {
     const editor = await renderEditor();
 
