@@ -4,6 +4,7 @@ import {useSharedValue, withTiming, type SharedValue} from 'react-native-reanima
 
 import {
   closeOverlay,
+  removeAllOverlays,
   removeOverlay,
   useOverlayStore,
   type Overlay,
@@ -34,6 +35,10 @@ export function useOverlay(): OverlayControls {
 export function OverlayHost({children}: {children: ReactNode}): ReactElement {
   const overlays = useOverlayStore(state => state.overlays);
   const topOverlay = overlays.filter(overlay => overlay.isOpen).at(-1);
+
+  // An overlay whose error unmounted the app would otherwise fail again on each retry.
+  useEffect(() => removeAllOverlays, []);
+
   return (
     <>
       <View aria-hidden={topOverlay !== undefined} collapsable={false} style={styles.content}>
@@ -63,6 +68,7 @@ function OverlayLayer({overlay, isTop}: {overlay: Overlay; isTop: boolean}): Rea
   return (
     <View
       aria-hidden={!isTop}
+      collapsable={false}
       style={[StyleSheet.absoluteFill, {pointerEvents: isOpen ? 'auto' : 'box-only'}]}
     >
       <OverlayContext value={{isOpen, progress, close: () => closeOverlay(id)}}>

@@ -62,7 +62,7 @@ function SavedCleanUpEditor({
 
   // A stroke drawn while the save waits for the mask would be shown but not saved.
   return (
-    <View style={{flex: 1, pointerEvents: save.isRunning ? 'none' : 'auto'}}>
+    <View collapsable={false} style={{flex: 1, pointerEvents: save.isRunning ? 'none' : 'auto'}}>
       <CleanUpEditor
         job={job}
         edits={edits}
