@@ -10,6 +10,7 @@ import {Screen} from '../../../components/Screen';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {ShortAnswerField} from '../../../components/ShortAnswerField';
 import {Text} from '../../../components/Text';
+import {useAnnouncement} from '../../../components/useAnnouncement';
 import {ZoomableView} from '../../../components/zoom/ZoomableView';
 import {getAnswerProblem} from '../../../domain/answerDraft';
 import {countCharacters, MAX_SHORT_ANSWER_LENGTH} from '../../../domain/textLimits';
@@ -58,6 +59,8 @@ export function AnswerForm({
   const characterCount = countCharacters(draft.shortAnswer);
   const isTooLong = draft.type === 'short' && characterCount > MAX_SHORT_ANSWER_LENGTH;
   const problem = pressedTitle !== null || isTooLong ? getAnswerProblem(draft) : null;
+  // The short answer's field announces its own error.
+  useAnnouncement(draft.type === 'choice' ? problem : null);
 
   function changeType(type: QuestionType) {
     store.setState({type});
@@ -83,7 +86,6 @@ export function AnswerForm({
           <Icon name="error-outline" size={18} color="error" />
           <Text
             role="alert"
-            aria-live="polite"
             variant="chip"
             color="error"
             maxFontSizeMultiplier={1.4}
