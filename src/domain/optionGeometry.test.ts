@@ -1,4 +1,4 @@
-import {computeTouchMargin, hasCrampedRegion, sortByDescendingArea} from './optionGeometry';
+import {computeTouchMargin, hasUndersizedRegion, sortByDescendingArea} from './optionGeometry';
 
 const FRAME = {width: 400, height: 200};
 
@@ -29,8 +29,10 @@ test('overlapping regions have no margin', () => {
 test.each([
   [16, true],
   [40, false],
-])('lines of 14 dp every %i dp are cramped: %s', (pitch, isCramped) => {
-  expect(hasCrampedRegion([buildLine(0, 14), buildLine(pitch, 14)], FRAME, 28)).toBe(isCramped);
+])('lines of 14 dp every %i dp are undersized: %s', (pitch, isUndersized) => {
+  expect(hasUndersizedRegion([buildLine(0, 14), buildLine(pitch, 14)], FRAME, 28)).toBe(
+    isUndersized,
+  );
 });
 
 test('the smaller region is drawn last', () => {

@@ -28,7 +28,7 @@ export function computeTouchMargin(
 }
 
 /** Returns whether some region is smaller than `minimumSize` even with its touch margin. */
-export function hasCrampedRegion(
+export function hasUndersizedRegion(
   rects: readonly NormalizedRect[],
   frame: Size,
   minimumSize: number,

@@ -1,4 +1,5 @@
 import type {Size} from '../../types/geometry';
+import {clampValue} from '../clampValue';
 
 /** About 300 dpi. */
 const MAX_PIXELS_PER_MILLIMETER = 12;
@@ -12,8 +13,5 @@ const PIXEL_BUDGET = 55e6;
 export function choosePrintResolution(printedSizes: readonly Size[]): number {
   const area = printedSizes.reduce((sum, {width, height}) => sum + width * height, 0);
   const affordableResolution = Math.sqrt(PIXEL_BUDGET / area);
-  return Math.min(
-    Math.max(affordableResolution, MIN_PIXELS_PER_MILLIMETER),
-    MAX_PIXELS_PER_MILLIMETER,
-  );
+  return clampValue(affordableResolution, MIN_PIXELS_PER_MILLIMETER, MAX_PIXELS_PER_MILLIMETER);
 }

@@ -1,5 +1,6 @@
 import type {NormalizedRect, Point, Size} from '../../types/geometry';
-import {fitImage} from './fitImage';
+import {clampValue} from '../clampValue';
+import {fitSize} from '../fitSize';
 import {OPTION_MARKER_DIAMETER, type Frame} from './pageElements';
 import type {WorkbookQuestion} from './workbook';
 
@@ -41,7 +42,7 @@ export function layoutFigure(question: WorkbookQuestion, area: Size): Figure {
   );
   const [firstRow] = rows;
   if (firstRow === undefined) {
-    const size = fitImage(pixelSize, area);
+    const size = fitSize(pixelSize, area);
     return {imageFrame: {x: 0, y: 0, ...size}, markers: [], height: size.height};
   }
   return rows.length === 1
@@ -52,7 +53,7 @@ export function layoutFigure(question: WorkbookQuestion, area: Size): Figure {
 /** Puts each number under its option. */
 function layoutWithMarkersBelow(pixelSize: Size, {regions}: RegionRow, area: Size): Figure {
   const stripHeight = MARKER_CLEARANCE + MARKER_PITCH;
-  const size = fitImage(pixelSize, {...area, height: area.height - stripHeight});
+  const size = fitSize(pixelSize, {...area, height: area.height - stripHeight});
   const y = size.height + MARKER_CLEARANCE + MARKER_PITCH / 2;
   const markers = spreadItems(
     regions,
@@ -75,11 +76,11 @@ function layoutWithMarkersBeside(pixelSize: Size, rows: RegionRow[], area: Size)
   const columnCount = Math.max(...rows.map(row => row.regions.length));
   const leftColumnCount = columnCount === 2 ? 1 : columnCount;
   const guttersWidth = columnCount * MARKER_PITCH + 2 * MARKER_CLEARANCE;
-  const size = fitImage(pixelSize, {...area, width: area.width - guttersWidth});
+  const size = fitSize(pixelSize, {...area, width: area.width - guttersWidth});
   const rowDistances = rows
     .slice(1)
     .map((row, index) => (row.centerY - rows[index]!.centerY) * size.height);
-  const rowPitch = Math.max(Math.min(...rowDistances, MARKER_PITCH), MIN_MARKER_PITCH);
+  const rowPitch = clampValue(Math.min(...rowDistances), MIN_MARKER_PITCH, MARKER_PITCH);
   const height = Math.max(size.height, rows.length * rowPitch);
 
   function getMarkerX(columnIndex: number): number {
@@ -130,7 +131,7 @@ function spreadItems<Item>(
   let minPosition = pitch / 2;
   return items.map((item, index) => {
     const maxPosition = length - (items.length - index - 0.5) * pitch;
-    const position = Math.min(Math.max(getTarget(item), minPosition), maxPosition);
+    const position = clampValue(getTarget(item), minPosition, maxPosition);
     minPosition = position + pitch;
     return {item, position};
   });

@@ -6,7 +6,8 @@ import {MasteryProgress} from '../../components/MasteryProgress';
 import {OptionRegions} from '../../components/OptionRegions';
 import {Screen} from '../../components/Screen';
 import {useIsKeyboardVisible} from '../../components/useIsKeyboardVisible';
-import {hasCrampedRegion} from '../../domain/optionGeometry';
+import {fitSize} from '../../domain/fitSize';
+import {hasUndersizedRegion} from '../../domain/optionGeometry';
 import {openOverlay} from '../../stores/overlayStore';
 import type {StudySessionState} from '../../stores/studySessionStore';
 import {SPACING} from '../../theme/tokens';
@@ -34,13 +35,12 @@ interface QuestionStepProps {
 /** Estimates the image's size from the window, since the buttons themselves change the layout. */
 function needsOptionButtons(question: QuestionWithOptions, window: Size): boolean {
   const {imageWidth, imageHeight, options} = question;
-  const scale = Math.min(
-    (window.width - 2 * SPACING.lg) / imageWidth,
-    window.height / 2 / imageHeight,
+  const frame = fitSize(
+    {width: imageWidth, height: imageHeight},
+    {width: window.width - 2 * SPACING.lg, height: window.height / 2},
   );
-  const frame = {width: imageWidth * scale, height: imageHeight * scale};
   const rects = options.map(option => option.rect);
-  return hasCrampedRegion(rects, frame, MINIMUM_REGION_SIZE);
+  return hasUndersizedRegion(rects, frame, MINIMUM_REGION_SIZE);
 }
 
 export function QuestionStep({question, session, headerProps}: QuestionStepProps): ReactElement {

@@ -19,6 +19,9 @@ import {SelectAllRow} from './builder/SelectAllRow';
 import {useQuestionSelection} from './builder/useQuestionSelection';
 import {WorkbookOptionsCard} from './builder/WorkbookOptionsCard';
 
+/** In viewport heights. The default of 21 would mount some 200 thumbnails. */
+const MOUNTED_WINDOW_SIZE = 3;
+
 export function WorkbookBuilderScreen({
   navigation,
   route,
@@ -59,6 +62,7 @@ export function WorkbookBuilderScreen({
   const list = (
     <FlatList
       data={visibleQuestions}
+      windowSize={MOUNTED_WINDOW_SIZE}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={listHeader}
       ListEmptyComponent={<NoMatchNotice onClearFilter={() => setRange(FULL_RANGE)} />}

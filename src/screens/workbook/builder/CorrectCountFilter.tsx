@@ -1,10 +1,10 @@
 import {useRef, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {clamp} from 'react-native-reanimated';
 
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import {clampValue} from '../../../domain/clampValue';
 import {
   createRange,
   formatStep,
@@ -32,7 +32,7 @@ export function CorrectCountFilter({range, onChange}: CorrectCountFilterProps): 
   const anchorStep = useRef(0);
   const handleSize = Math.min(stepWidth, MAX_HANDLE_SIZE);
 
-  const getStepAt = (x: number) => clamp(Math.floor(x / stepWidth), 0, HIGHEST_STEP);
+  const getStepAt = (x: number) => clampValue(Math.floor(x / stepWidth), 0, HIGHEST_STEP);
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
