@@ -1,9 +1,8 @@
 import type {SqlExecutor} from '../platform/Database';
 import type {Attempt} from '../types/entities';
 import {RANDOM_ID_SQL} from './generateId';
+import {JSON_LIST_SQL} from './scopeCondition';
 import {selectRow} from './selectRow';
-
-const NO_LIMIT = -1;
 
 type AttemptRow = Omit<Attempt, 'correct'> & {correct: number};
 
@@ -37,12 +36,11 @@ export async function markAttemptCorrect(
 export async function selectQuestionAttempts(
   executor: SqlExecutor,
   questionId: string,
-  limit = NO_LIMIT,
 ): Promise<Attempt[]> {
   const rows = await executor.execute<AttemptRow>(
     `SELECT id, questionId, noteId, correct, at, day FROM attempts
-     WHERE questionId = ? ORDER BY at DESC, rowid DESC LIMIT ?`,
-    [questionId, limit],
+     WHERE questionId = ? ORDER BY at DESC, rowid DESC`,
+    [questionId],
   );
   return rows.map(row => ({...row, correct: row.correct === 1}));
 }
@@ -52,8 +50,8 @@ export async function moveAttempts(
   questionIds: readonly string[],
   noteId: string,
 ): Promise<void> {
-  await transaction.execute(
-    'UPDATE attempts SET noteId = ? WHERE questionId IN (SELECT value FROM json_each(?))',
-    [noteId, JSON.stringify(questionIds)],
-  );
+  await transaction.execute(`UPDATE attempts SET noteId = ? WHERE questionId IN ${JSON_LIST_SQL}`, [
+    noteId,
+    JSON.stringify(questionIds),
+  ]);
 }

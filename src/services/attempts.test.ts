@@ -58,10 +58,13 @@ test('an attempt keeps its day after travel to another time zone', async () => {
   expect(await listQuestionAttempts(context, questionId)).toMatchObject([{day: '2026-06-02'}]);
 });
 
-test('attempts are listed newest first, up to the limit', async () => {
+test('attempts are listed newest first', async () => {
   const {context, questionId} = await setUpQuestion();
   await recordAttempt(context, questionId, false);
   context.clock.advanceTime(1000);
   await recordAttempt(context, questionId, true);
-  expect(await listQuestionAttempts(context, questionId, 1)).toMatchObject([{correct: true}]);
+  expect(await listQuestionAttempts(context, questionId)).toMatchObject([
+    {correct: true},
+    {correct: false},
+  ]);
 });

@@ -69,7 +69,6 @@ export function overrideAttempt(
 export function listQuestionAttempts(
   {database}: ServiceContext,
   questionId: string,
-  limit?: number,
 ): Promise<Attempt[]> {
-  return selectQuestionAttempts(database, questionId, limit);
+  return selectQuestionAttempts(database, questionId);
 }

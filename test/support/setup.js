@@ -1,4 +1,6 @@
-/* global beforeEach, jest */
+/* global afterEach, beforeEach, jest */
+const {cleanup} = require('@testing-library/react-native/pure');
+
 const {resetStores} = require('./storeRegistry');
 
 // zrender reads `self` at import.
@@ -22,3 +24,7 @@ jest.mock('zustand', () => {
 
 // Stores reset before a test rather than after, when the previous tree is already unmounted.
 beforeEach(resetStores);
+
+// The library's own cleanup yields to the event loop first, where a timer of the tree would update
+// it outside `act`.
+afterEach(cleanup);

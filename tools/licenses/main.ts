@@ -2,7 +2,8 @@
 import {existsSync, readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
-const PROJECT_ROOT = path.resolve(__dirname, '../..');
+import {PROJECT_ROOT} from '../../dev/server/projectRoot';
+
 const PACKAGE_DIRECTORY_MARKER = 'node_modules/';
 
 interface Notice {
