@@ -34,3 +34,7 @@ export function removeOverlay(id: number): void {
     overlays: overlays.filter(overlay => overlay.id !== id),
   }));
 }
+
+export function removeAllOverlays(): void {
+  useOverlayStore.setState({overlays: []});
+}

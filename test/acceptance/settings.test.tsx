@@ -2,7 +2,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {strToU8} from 'fflate';
 
 import {loadSettings} from '../../src/services/settings';
-import {loadSubjects} from '../../src/services/subjects';
+import {deleteSubject, loadSubjects} from '../../src/services/subjects';
 import {COLORS} from '../../src/theme/tokens';
 import {createArchiveBytes, createLibraryContext} from '../support/backupBuilders';
 import {createTestContext, type TestContext} from '../support/createTestContext';
@@ -28,6 +28,8 @@ async function saveBackup() {
   await pressButton(/^Back up everything/);
   await pressButton(/Save as a file/);
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('choosing the dark appearance applies it at once', async () => {
   await openSettings(await createTestContext());
@@ -79,6 +81,19 @@ test('a cancelled backup leaves the date of the last backup unset', async () => 
   expect((await loadSettings(context)).lastBackupAt).toBeNull();
 });
 
+test('a backup that fills the disk is still reported as saved', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const context = await openSettings(await createLibraryContext());
+  jest.spyOn(context.shareService, 'saveFile').mockImplementation(async () => {
+    context.device.isDiskFull = true;
+    return 'savedToDownloads';
+  });
+
+  await saveBackup();
+
+  expect(await screen.findByText('Backup saved to Downloads')).toBeOnTheScreen();
+});
+
 test('a backup on a full disk says so', async () => {
   const context = await openSettings(await createLibraryContext());
   context.device.freeByteCount = 0;
@@ -92,6 +107,15 @@ test('Restore shows what the backup holds before it asks', async () => {
   await pickBackup(await openSettings(await createTestContext()));
 
   expect(await screen.findByLabelText('Questions: 2')).toBeOnTheScreen();
+});
+
+test('Restore warns that it replaces a study record whose subjects are deleted', async () => {
+  const context = await createLibraryContext();
+  await deleteSubject(context, (await loadSubjects(context))[0]!.id);
+
+  await pickBackup(await openSettings(context));
+
+  expect(await screen.findByText(/^It replaces the study record on this phone/)).toBeOnTheScreen();
 });
 
 test('declining a restore keeps the library', async () => {

@@ -89,6 +89,18 @@ test('Reset, then Undo within 5 seconds, restores the count', async () => {
   expect(await screen.findByText('5 correct')).toBeOnTheScreen();
 });
 
+test('Undo of a reset updates the grade of an answer given since', async () => {
+  await studyQuestions({correctCount: 5, wrongCount: 3});
+  await chooseStudyAction(/Reset count/);
+  await screen.findByText('0 correct');
+  await submitAnswer('Mitochondria');
+  await screen.findByText('6 more to master this question');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('1 more to master this question')).toBeOnTheScreen();
+});
+
 test('Reset after a mismatch moves on, so the erased miss cannot be overridden', async () => {
   await studyQuestions({correctCount: 1}, {correctCount: 3});
   await submitAnswer('Ribosome');

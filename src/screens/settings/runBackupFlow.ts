@@ -19,7 +19,10 @@ export async function runBackupFlow(
     return;
   }
 
-  await saveSettings(context, {lastBackupAt: context.clock.getTime()});
+  // The backup may have filled the disk, and is complete whether or not its date can be stored.
+  await saveSettings(context, {lastBackupAt: context.clock.getTime()}).catch(error =>
+    console.warn('Failed to store lastBackupAt:', error),
+  );
   if (result.missingImageCount > 0) {
     const missingImages = formatCount(result.missingImageCount, 'image was', 'images were');
     showMessageDialog(

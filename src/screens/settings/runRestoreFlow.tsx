@@ -12,6 +12,7 @@ import {restoreBackup} from '../../services/backup/restoreBackup';
 import {stageBackup} from '../../services/backup/stageBackup';
 import {requestReminderPermissionOnce} from '../../services/reminders/reminderSettings';
 import type {ServiceContext} from '../../services/ServiceContext';
+import {loadRecordOverview} from '../../services/studyRecord';
 import {loadSubjects} from '../../services/subjects';
 import {createTemporaryDirectory} from '../../services/temporaryFiles';
 import {showToast} from '../../stores/toastStore';
@@ -44,11 +45,20 @@ function countRows(rows: unknown[], noun: string): Statistic {
   return {value: rows.length, label: inflectNoun(rows.length, noun)};
 }
 
-async function confirmRestore(context: ServiceContext, backup: Backup): Promise<boolean> {
+/** Returns what a restore would replace, or null if the phone holds nothing. */
+async function describeCurrentData(context: ServiceContext): Promise<string | null> {
   const subjects = await loadSubjects(context);
-  const replacesLibrary = subjects.length > 0;
-  const subjectCount = formatCount(subjects.length, 'subject');
-  const questionCount = formatCount(sumQuestionCounts(subjects).questionCount, 'question');
+  if (subjects.length === 0) {
+    // Attempts outlive their subjects.
+    return (await loadRecordOverview(context)) && 'study record';
+  }
+  const questions = formatCount(sumQuestionCounts(subjects).questionCount, 'question');
+  return `${formatCount(subjects.length, 'subject')}, ${questions} and study record`;
+}
+
+async function confirmRestore(context: ServiceContext, backup: Backup): Promise<boolean> {
+  const currentData = await describeCurrentData(context);
+  const replacesData = currentData !== null;
 
   return requestConfirmation({
     title: 'Restore this backup?',
@@ -70,15 +80,12 @@ async function confirmRestore(context: ServiceContext, backup: Backup): Promise<
             when it was made.
           </Text>
         )}
-        {replacesLibrary && (
-          <Text>
-            It replaces the {subjectCount}, {questionCount} and study record on this phone. This
-            can’t be undone.
-          </Text>
+        {replacesData && (
+          <Text>It replaces the {currentData} on this phone. This can’t be undone.</Text>
         )}
       </>
     ),
-    confirmLabel: replacesLibrary ? 'Replace' : 'Restore',
-    isDestructive: replacesLibrary,
+    confirmLabel: replacesData ? 'Replace' : 'Restore',
+    isDestructive: replacesData,
   });
 }

@@ -20,10 +20,12 @@ export function GradePanel(props: GradePanelProps): ReactElement {
   return props.grade.isCorrect ? <CorrectPanel {...props} /> : <MissedPanel {...props} />;
 }
 
-function CorrectPanel({grade, actions}: GradePanelProps): ReactElement {
+function CorrectPanel({question, grade, actions}: GradePanelProps): ReactElement {
+  // `question` reloads a moment after the grade, and is higher once an earlier reset is undone.
+  const correctCount = Math.max(grade.correctCount, question.correctCount);
   const nextButton = <Button variant="success" title="Next" onPress={actions.finishQuestion} />;
 
-  if (isNewlyMastered(grade)) {
+  if (isNewlyMastered({...grade, correctCount})) {
     return (
       <ResultPanel
         tone="success"
@@ -41,9 +43,9 @@ function CorrectPanel({grade, actions}: GradePanelProps): ReactElement {
       icon={<Icon name="check-circle" size={RESULT_ICON_SIZE} color="success" />}
       title="Correct"
       message={
-        isMastered(grade)
+        isMastered({correctCount})
           ? 'Still mastered'
-          : `${MASTERY_CORRECT_COUNT - grade.correctCount} more to master this question`
+          : `${MASTERY_CORRECT_COUNT - correctCount} more to master this question`
       }
     >
       {nextButton}
