@@ -73,6 +73,8 @@ function SortableList({subjects}: {subjects: Subject[]}): ReactElement {
         customHandle
         overDrag="vertical"
         dragActivationDelay={0}
+        // A drag starts on the frame after the touch. The default cancels it after 5 points of travel.
+        dragActivationFailOffset={Infinity}
         enableActiveItemSnap={false}
         activeItemScale={1.03}
         inactiveItemOpacity={0.75}
