@@ -43,9 +43,12 @@ export function useViewerZoom(
   const gesture = useMemo(() => {
     const pan = Gesture.Pan()
       .enabled(isZoomed)
-      .maxPointers(1)
-      .onChange(({changeX, changeY}) => {
+      .onChange(({changeX, changeY, numberOfPointers}) => {
         'worklet';
+        // The pinch pans by itself. With `maxPointers(1)`, iOS would go on following one finger too.
+        if (numberOfPointers > 1) {
+          return;
+        }
         const {scale, x, y} = transform.get();
         transform.set(clampTransform(layout, {scale, x: x + changeX, y: y + changeY}));
       });
