@@ -82,7 +82,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   checkbox: {alignItems: 'center'},
-  number: {position: 'absolute', top: '100%', width: 40},
+  // Below the 24-point icon. Yoga would resolve a percentage against the height of the row.
+  number: {position: 'absolute', top: 24, width: 40},
   badgeColumn: {minWidth: 74, alignItems: 'flex-end'},
   content: {flex: 1, alignItems: 'flex-start', gap: SPACING.sm},
   singleRowContent: {flexDirection: 'row', alignItems: 'center'},
