@@ -1,5 +1,5 @@
 /* global afterEach, beforeEach, jest */
-const {cleanup} = require('@testing-library/react-native/pure');
+const {cleanupAsync} = require('@testing-library/react-native/pure');
 
 const {resetStores} = require('./storeRegistry');
 
@@ -27,4 +27,4 @@ beforeEach(resetStores);
 
 // The library's own cleanup yields to the event loop first, where a timer of the tree would update
 // it outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);
