@@ -2,13 +2,13 @@ import {useMemo, type ReactElement} from 'react';
 import {View, type AccessibilityActionEvent} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
-  clamp,
   useAnimatedStyle,
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
+import {clampValue} from '../domain/clampValue';
 import {createStyleHook} from '../theme/createStyleHook';
 import {RADIUS, TOUCH_TARGET_SIZE} from '../theme/tokens';
 
@@ -39,7 +39,7 @@ export function Slider({
   const gesture = useMemo(() => {
     function moveThumb({x}: {x: number}) {
       'worklet';
-      position.set(clamp((x - THUMB_SIZE / 2) / travel.get(), 0, 1));
+      position.set(clampValue((x - THUMB_SIZE / 2) / travel.get(), 0, 1));
     }
     return Gesture.Pan()
       .enabled(!disabled)
@@ -58,7 +58,7 @@ export function Slider({
 
   function stepValue({nativeEvent}: AccessibilityActionEvent) {
     const step = nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP;
-    const steppedValue = clamp(value + step, 0, 1);
+    const steppedValue = clampValue(value + step, 0, 1);
     position.set(steppedValue);
     onCommit(steppedValue);
   }

@@ -6,7 +6,7 @@ import {
   applyRecognizedLabel,
   drawOption,
   EMPTY_ANSWER_DRAFT,
-  getAnswerProblem,
+  getAnswerError,
   listPendingRects,
   mapOptionRects,
   markCorrectOption,
@@ -68,8 +68,8 @@ test.each([
   ['Choose the correct option.', TWO_OPTIONS],
   ['Drag a box around option 1 on the image.', mapOptionRects(TWO_OPTIONS, () => null)],
   [null, markCorrectOption(TWO_OPTIONS, 1)],
-])('reports the problem %p', (expected, draft) => {
-  expect(getAnswerProblem(draft)).toBe(expected);
+])('reports the error %p', (expected, draft) => {
+  expect(getAnswerError(draft)).toBe(expected);
 });
 
 test('any edits leave at most 10 options, with unique keys and at most one correct', () => {

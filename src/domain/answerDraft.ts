@@ -127,7 +127,7 @@ export function toQuestionAnswer({type, shortAnswer, options}: AnswerDraft): Que
 }
 
 /** Returns why `draft` cannot be saved, or null if it can. */
-export function getAnswerProblem(draft: AnswerDraft): string | null {
+export function getAnswerError(draft: AnswerDraft): string | null {
   const unplacedIndex = draft.options.findIndex(option => option.rect === null);
   if (draft.type === 'choice' && unplacedIndex >= 0) {
     return `Drag a box around option ${unplacedIndex + 1} on the image.`;

@@ -24,12 +24,12 @@ describe('findHandle', () => {
     ['the middle of an edge', {x: 310, y: 160}, {kind: 'edge', index: 1}],
     ['along an edge', {x: 150, y: 230}, {kind: 'edge', index: 2}],
     ['the middle', {x: 200, y: 160}, {kind: 'body'}],
-    ['beyond reach', {x: 200, y: 60}, null],
+    ['beyond the hit radius', {x: 200, y: 60}, null],
   ])('resolves a touch %s', (_, touch, expected) => {
     expect(findHandle(outline, touch, 24)).toEqual(expected);
   });
 
-  test('the middle of a box smaller than the reach is its body', () => {
+  test('the middle of a box smaller than the hit radius is its body', () => {
     const smallOutline = getRectCorners({x: 0, y: 0, w: 80, h: 16});
 
     expect(findHandle(smallOutline, {x: 40, y: 8}, 24)).toEqual({kind: 'body'});

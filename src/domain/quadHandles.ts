@@ -39,27 +39,27 @@ export function findNearestCorner(quad: Quad, point: Point): CornerIndex {
 
 /**
  * Returns the handle that a touch at `point` takes, or null when it is outside `quad` by more than
- * `reach`. All three are in viewport points. The middle half of a small quad is always its body.
+ * `hitRadius`. All three are in viewport points. The middle half of a small quad is always its body.
  */
-export function findHandle(quad: Quad, point: Point, reach: number): Handle | null {
+export function findHandle(quad: Quad, point: Point, hitRadius: number): Handle | null {
   'worklet';
   const edgeLengths = CORNER_INDEXES.map(index => getDistance(...getEdge(quad, index)));
-  const innerReach = Math.min(reach, Math.min(...edgeLengths) / 4);
-  if (CORNER_INDEXES.every(index => getEdgeOffset(quad, index, point) > innerReach)) {
+  const innerRadius = Math.min(hitRadius, Math.min(...edgeLengths) / 4);
+  if (CORNER_INDEXES.every(index => getEdgeOffset(quad, index, point) > innerRadius)) {
     return {kind: 'body'};
   }
 
   const edgeDistances = CORNER_INDEXES.map(index =>
     getDistance(projectOntoEdge(quad, index, point), point),
   );
-  if (Math.min(...edgeDistances) > reach) {
+  if (Math.min(...edgeDistances) > hitRadius) {
     return null;
   }
   const edgeIndex = findNearestIndex(edgeDistances);
   const cornerIndex = findNearestCorner(quad, point);
   const cornerDistance = getDistance(quad[cornerIndex], point);
   const middle = interpolatePoint(...getEdge(quad, edgeIndex), 0.5);
-  return cornerDistance <= Math.min(1.5 * reach, getDistance(middle, point))
+  return cornerDistance <= Math.min(1.5 * hitRadius, getDistance(middle, point))
     ? {kind: 'corner', index: cornerIndex}
     : {kind: 'edge', index: edgeIndex};
 }

@@ -7,7 +7,7 @@ export const MAX_SUBJECT_NAME_LENGTH = 40;
 export const MAX_NOTE_TITLE_LENGTH = 60;
 export const MAX_SHORT_ANSWER_LENGTH = 200;
 export const MAX_OPTION_LABEL_LENGTH = 200;
-export const MIN_OPTION_COUNT = 2;
+const MIN_OPTION_COUNT = 2;
 export const MAX_OPTION_COUNT = 10;
 
 /** Returns the length that the limits apply to: code points, after trimming. */
@@ -51,7 +51,7 @@ export const subjectFieldsSchema = z.object({
 const OUTSIDE_IMAGE_MESSAGE = 'Keep each option’s box inside the image.';
 const fractionSchema = z.number().min(0, OUTSIDE_IMAGE_MESSAGE).max(1, OUTSIDE_IMAGE_MESSAGE);
 
-export const normalizedRectSchema = z.object({
+const normalizedRectSchema = z.object({
   x: fractionSchema,
   y: fractionSchema,
   w: fractionSchema,
@@ -64,7 +64,7 @@ export const optionFieldsSchema = z.object({
   isCorrect: z.boolean(),
 });
 
-export const optionListSchema = z
+const optionListSchema = z
   .array(optionFieldsSchema)
   .min(MIN_OPTION_COUNT, `Mark at least ${MIN_OPTION_COUNT} options on the image.`)
   .max(MAX_OPTION_COUNT, `A question can have up to ${MAX_OPTION_COUNT} options.`)

@@ -5,8 +5,8 @@ import {
 } from '../database/attemptRepository';
 import {updateQuestionProgress} from '../database/progressRepository';
 import {getDay} from '../domain/days';
-import {UserError} from '../domain/UserError';
 import type {Attempt} from '../types/entities';
+import {createDeletedQuestionError} from './questions';
 import type {ServiceContext} from './ServiceContext';
 
 export interface RecordedAttempt {
@@ -14,8 +14,6 @@ export interface RecordedAttempt {
   /** The question's count, including this attempt. */
   correctCount: number;
 }
-
-const DELETED_QUESTION_MESSAGE = 'This question has been deleted.';
 
 export function recordAttempt(
   {database, clock}: ServiceContext,
@@ -30,7 +28,7 @@ export function recordAttempt(
       studiedAt: at,
     });
     if (question === null) {
-      throw new UserError(DELETED_QUESTION_MESSAGE);
+      throw createDeletedQuestionError();
     }
     const attemptId = await insertAttempt(transaction, {
       questionId,
@@ -59,7 +57,7 @@ export function overrideAttempt(
       studiedAt: clock.getTime(),
     });
     if (question === null) {
-      throw new UserError(DELETED_QUESTION_MESSAGE);
+      throw createDeletedQuestionError();
     }
     return {attemptId, correctCount: question.correctCount};
   });

@@ -2,9 +2,27 @@ import {selectNote} from '../database/noteRepository';
 import {selectQuestions, selectQuestionSummaries} from '../database/questionRepository';
 import {selectSubject} from '../database/subjectRepository';
 import {sortStudyQuestions} from '../domain/sortStudyQuestions';
+import {UserError} from '../domain/UserError';
+import type {SqlExecutor} from '../platform/Database';
 import type {QuestionScope} from '../types/entities';
 import type {QuestionSummary, QuestionWithOptions} from '../types/library';
 import type {ServiceContext} from './ServiceContext';
+
+export function createDeletedQuestionError(): UserError {
+  return new UserError('This question has been deleted.');
+}
+
+/** Throws a `UserError` if the question is deleted. */
+export async function requireQuestion(
+  executor: SqlExecutor,
+  questionId: string,
+): Promise<QuestionWithOptions> {
+  const [question] = await selectQuestions(executor, [questionId]);
+  if (question === undefined) {
+    throw createDeletedQuestionError();
+  }
+  return question;
+}
 
 /** Returns null if the question is deleted, even while that can still be undone. */
 export async function loadQuestion(

@@ -1,15 +1,10 @@
 import {generateId} from '../database/generateId';
-import {
-  insertQuestion,
-  selectQuestions,
-  updateAnswer,
-  updateImage,
-} from '../database/questionRepository';
+import {insertQuestion, updateAnswer, updateImage} from '../database/questionRepository';
 import {parseInput, questionAnswerSchema} from '../domain/textLimits';
-import {UserError} from '../domain/UserError';
 import type {SqlExecutor} from '../platform/Database';
 import type {EncodedQuestionImage, QuestionAnswer, QuestionImageFields} from '../types/library';
 import {changeNote} from './notes';
+import {requireQuestion} from './questions';
 import type {ServiceContext} from './ServiceContext';
 import {
   createImageDirectory,
@@ -82,14 +77,6 @@ export async function updateQuestionImage(
     return listImageUris(previousQuestion);
   });
   await deleteStoredImages(context, previousUris);
-}
-
-async function requireQuestion(transaction: SqlExecutor, questionId: string) {
-  const [question] = await selectQuestions(transaction, [questionId]);
-  if (!question) {
-    throw new UserError('This question has been deleted.');
-  }
-  return question;
 }
 
 /** Writes the files of `image`, then commits `work`. If either fails, it deletes those files. */

@@ -1,6 +1,6 @@
 import {createStore, type StoreApi} from 'zustand';
 
-import {getAnswerProblem, listPendingRects, toQuestionAnswer} from '../domain/answerDraft';
+import {getAnswerError, listPendingRects, toQuestionAnswer} from '../domain/answerDraft';
 import type {AnswerDraft} from '../domain/answerDraft';
 import {UserError} from '../domain/UserError';
 import type {QuestionAnswer} from '../types/library';
@@ -26,9 +26,9 @@ export async function waitForAnswer(store: AnswerStore): Promise<QuestionAnswer>
       });
     });
   }
-  const problem = getAnswerProblem(store.getState());
-  if (problem !== null) {
-    throw new UserError(problem);
+  const error = getAnswerError(store.getState());
+  if (error !== null) {
+    throw new UserError(error);
   }
   return toQuestionAnswer(store.getState());
 }

@@ -8,6 +8,9 @@ export interface Size {
   height: number;
 }
 
+/** A rectangle in the units of its container, such as viewport points or millimeters of a page. */
+export interface Frame extends Point, Size {}
+
 /** A rectangle in fractions (0–1) of an image's width and height. */
 export interface NormalizedRect {
   x: number;

@@ -24,6 +24,17 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
   });
 }
 
+/** Asks before unsaved work is lost. Resolves true when the user discards it. */
+export function confirmDiscard(title: string, message: string): Promise<boolean> {
+  return requestConfirmation({
+    title,
+    message,
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+  });
+}
+
 export function showMessageDialog(title: string, message: string): void {
   Keyboard.dismiss();
   openOverlay(<MessageDialog title={title} message={message} />);

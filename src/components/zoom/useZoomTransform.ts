@@ -8,13 +8,12 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import type {Point, Size} from '../../types/geometry';
+import type {Frame, Point, Size} from '../../types/geometry';
 import {
   clampTransform,
   getZoomedFrame,
   IDENTITY_TRANSFORM,
   pinchTransform,
-  type Frame,
   type ZoomLayout,
   type ZoomTransform,
 } from './zoomGeometry';

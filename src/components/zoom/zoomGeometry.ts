@@ -1,8 +1,6 @@
 import {clampValue} from '../../domain/clampValue';
-import type {Point, Size} from '../../types/geometry';
-
-/** A rectangle in viewport points. */
-export interface Frame extends Point, Size {}
+import {fitSize} from '../../domain/fitSize';
+import type {Frame, Point, Size} from '../../types/geometry';
 
 export interface ZoomLayout {
   viewportSize: Size;
@@ -23,12 +21,10 @@ export const IDENTITY_TRANSFORM: ZoomTransform = {scale: 1, x: 0, y: 0};
 /** Returns the largest centered frame of the content's aspect ratio inside the padding. */
 export function getFittedFrame({viewportSize, contentSize, padding}: ZoomLayout): Frame {
   'worklet';
-  const scale = Math.min(
-    Math.max(1, viewportSize.width - 2 * padding) / contentSize.width,
-    Math.max(1, viewportSize.height - 2 * padding) / contentSize.height,
-  );
-  const width = contentSize.width * scale;
-  const height = contentSize.height * scale;
+  const {width, height} = fitSize(contentSize, {
+    width: Math.max(1, viewportSize.width - 2 * padding),
+    height: Math.max(1, viewportSize.height - 2 * padding),
+  });
   return {
     x: (viewportSize.width - width) / 2,
     y: (viewportSize.height - height) / 2,

@@ -1,7 +1,7 @@
-import type {NormalizedRect, Point, Size} from '../../types/geometry';
+import type {Frame, NormalizedRect, Point, Size} from '../../types/geometry';
 import {clampValue} from '../clampValue';
 import {fitSize} from '../fitSize';
-import {OPTION_MARKER_DIAMETER, type Frame} from './pageElements';
+import {OPTION_MARKER_DIAMETER} from './pageElements';
 import type {WorkbookQuestion} from './workbook';
 
 const MARKER_GAP = 0.3;

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
 import {buildWorkbook} from '../../../test/support/workbookBuilders';
+import type {Frame} from '../../types/geometry';
 import {layoutWorkbookPages} from './layoutWorkbookPages';
-import {getImageElements, type Frame, type WorkbookPage} from './pageElements';
+import {getImageElements, type WorkbookPage} from './pageElements';
 import {FOLD_X, PAGE_SIZE} from './pageGeometry';
 import type {Workbook} from './workbook';
 

@@ -1,8 +1,6 @@
-import type {Point, Size} from '../../types/geometry';
+import type {Frame, Point} from '../../types/geometry';
 
 // Every length in this file is in millimeters, from the top left corner of the page.
-
-export interface Frame extends Point, Size {}
 
 /** All are legible on a black-and-white printer. */
 export const INK_COLORS = {

@@ -6,6 +6,7 @@ import {ErrorState} from '../../components/ErrorState';
 import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {useServiceContext} from '../../context/ServiceProvider';
+import {useResource} from '../../context/useResource';
 import type {ScreenProps} from '../../navigation/types';
 import {openSavedCleanUp, type SavedCleanUp} from '../../services/capture/openSavedQuestion';
 import {encodeQuestionImage} from '../../services/capture/questionImage';
@@ -14,7 +15,6 @@ import {showToast} from '../../stores/toastStore';
 import {CleanUpEditor} from './clean/CleanUpEditor';
 import {ImageSpinner} from './ImageSpinner';
 import {useGuardedSave} from './useGuardedSave';
-import {useResource} from './useResource';
 
 function disposeCleanUp({job}: SavedCleanUp): void {
   job.dispose();

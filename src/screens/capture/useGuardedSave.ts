@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 
-import {requestConfirmation} from '../../components/overlay/dialogs';
+import {confirmDiscard} from '../../components/overlay/dialogs';
 import {useAsyncAction, type AsyncAction} from '../../components/useAsyncAction';
 
 interface GuardedSave<Parameters extends unknown[]> {
@@ -32,7 +32,7 @@ export function useGuardedSave<Parameters extends unknown[]>({
   });
 
   usePreventRemove(hasChanges || action.isRunning, async ({data}) => {
-    if (isSavedRef.current || (!action.isRunning && (await confirmDiscard()))) {
+    if (isSavedRef.current || (!action.isRunning && (await confirmDiscardingChanges()))) {
       navigation.dispatch(data.action);
     }
   });
@@ -40,12 +40,6 @@ export function useGuardedSave<Parameters extends unknown[]>({
   return action;
 }
 
-function confirmDiscard(): Promise<boolean> {
-  return requestConfirmation({
-    title: 'Discard your changes?',
-    message: 'The question stays as it was last saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    isDestructive: true,
-  });
+function confirmDiscardingChanges(): Promise<boolean> {
+  return confirmDiscard('Discard your changes?', 'The question stays as it was last saved.');
 }

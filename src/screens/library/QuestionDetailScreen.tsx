@@ -1,8 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 
-import {BottomBar} from '../../components/BottomBar';
 import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {QueryResult} from '../../components/QueryResult';
@@ -13,12 +11,12 @@ import {ToolButton} from '../../components/ToolButton';
 import {useServiceContext} from '../../context/ServiceProvider';
 import type {RootNavigation, ScreenProps} from '../../navigation/types';
 import {loadQuestionDetail} from '../../services/libraryDetails';
-import {SPACING} from '../../theme/tokens';
 import {AnswerCard} from './questionDetail/AnswerCard';
 import {AttemptHistory} from './questionDetail/AttemptHistory';
 import {ProgressCard} from './questionDetail/ProgressCard';
 import {QuestionImageCard} from './questionDetail/QuestionImageCard';
 import {showQuestionMenu} from './questionDetail/showQuestionMenu';
+import {Toolbar} from './shared/Toolbar';
 import {useEntityQuery} from './shared/useEntityQuery';
 
 export function QuestionDetailScreen({
@@ -72,7 +70,7 @@ export function QuestionDetailScreen({
 function EditActionBar({questionId}: {questionId: string}): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   return (
-    <BottomBar style={styles.bar}>
+    <Toolbar>
       <ToolButton
         icon="edit"
         label="Edit answer"
@@ -91,10 +89,6 @@ function EditActionBar({questionId}: {questionId: string}): ReactElement {
         color="text"
         onPress={() => navigation.navigate('Source', {target: {kind: 'replaceImage', questionId}})}
       />
-    </BottomBar>
+    </Toolbar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', gap: 0, paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm},
-});

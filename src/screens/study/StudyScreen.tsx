@@ -1,34 +1,25 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 
 import {EmptyState} from '../../components/EmptyState';
 import {Header} from '../../components/Header';
 import {QueryResult} from '../../components/QueryResult';
 import {Screen} from '../../components/Screen';
-import {useServiceContext} from '../../context/ServiceProvider';
+import {useResource} from '../../context/useResource';
 import type {ScreenProps} from '../../navigation/types';
-import {loadStudyStart, type StudyStart} from '../../services/study';
+import {loadStudyStart} from '../../services/study';
 import {SessionView} from './SessionView';
 
 export function StudyScreen({navigation, route}: ScreenProps<'Study'>): ReactElement {
-  const context = useServiceContext();
-  const {scope} = route.params;
   // Not a live query: the order is fixed when the session starts.
-  const [start, setStart] = useState<StudyStart>();
-  const [error, setError] = useState<unknown>(null);
-  const shouldLoad = start === undefined && error === null;
-
-  useEffect(() => {
-    if (shouldLoad) {
-      loadStudyStart(context, scope).then(setStart, setError);
-    }
-  }, [context, scope, shouldLoad]);
+  const query = useResource(loadStudyStart, route.params.scope);
+  const start = query.data;
 
   if (start && start.plan.unmasteredIds.length + start.plan.masteredIds.length > 0) {
     return <SessionView {...start} onExit={() => navigation.goBack()} />;
   }
   return (
     <Screen header={<Header title="Study" exitKind="close" />}>
-      <QueryResult query={{data: start, error, reload: () => setError(null)}}>
+      <QueryResult query={query}>
         {() => (
           <EmptyState
             icon="photo-camera"

@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
@@ -6,7 +6,7 @@ import {ButtonRow} from '../../components/ButtonRow';
 import {Header} from '../../components/Header';
 import {QueryResult} from '../../components/QueryResult';
 import {Screen} from '../../components/Screen';
-import {useLiveQuery} from '../../context/useLiveQuery';
+import {useResource} from '../../context/useResource';
 import {formatCount} from '../../domain/formatCount';
 import {layoutWorkbookPages} from '../../domain/workbook/layoutWorkbookPages';
 import type {Workbook} from '../../domain/workbook/workbook';
@@ -18,9 +18,10 @@ import {useWorkbookExport} from './view/useWorkbookExport';
 const TITLE = 'Workbook';
 
 export function WorkbookViewScreen({route}: ScreenProps<'WorkbookView'>): ReactElement {
-  const query = useLiveQuery(loadWorkbook, route.params);
+  // Not a live query: the pages and their PDF stay as they were built.
+  const query = useResource(loadWorkbook, route.params);
   if (query.data !== undefined) {
-    return <LoadedWorkbookView initialWorkbook={query.data} />;
+    return <LoadedWorkbookView workbook={query.data} />;
   }
   return (
     <Screen header={<Header title={TITLE} />}>
@@ -29,9 +30,7 @@ export function WorkbookViewScreen({route}: ScreenProps<'WorkbookView'>): ReactE
   );
 }
 
-function LoadedWorkbookView({initialWorkbook}: {initialWorkbook: Workbook}): ReactElement {
-  // The query reloads on every return from the share sheet; the pages and their PDF stay as built.
-  const [workbook] = useState(initialWorkbook);
+function LoadedWorkbookView({workbook}: {workbook: Workbook}): ReactElement {
   const pages = useMemo(() => layoutWorkbookPages(workbook), [workbook]);
   const {savePdf, emailPdf} = useWorkbookExport(workbook);
   const summary = [

@@ -1,5 +1,9 @@
-import {createAnswerDraft, EMPTY_ANSWER_DRAFT, mapOptionRects} from '../../domain/answerDraft';
-import type {AnswerDraft} from '../../domain/answerDraft';
+import {
+  createAnswerDraft,
+  EMPTY_ANSWER_DRAFT,
+  mapOptionRects,
+  type AnswerDraft,
+} from '../../domain/answerDraft';
 import {UserError} from '../../domain/UserError';
 import {decodeImage, decodeMask} from '../../imaging/codec';
 import {startCleanUp, type CleanUpJob} from '../../imaging/startCleanUp';
@@ -7,7 +11,7 @@ import type {CaptureTarget} from '../../types/entities';
 import type {Size} from '../../types/geometry';
 import type {ImageEdits} from '../../types/imageEdits';
 import {getImagingContext} from '../getImagingContext';
-import {loadQuestion} from '../questions';
+import {requireQuestion} from '../questions';
 import type {ServiceContext} from '../ServiceContext';
 import {readStoredImage} from '../storedImages';
 
@@ -22,14 +26,6 @@ export interface SavedCleanUp {
   job: CleanUpJob;
   edits: ImageEdits;
   originalBase64: string;
-}
-
-async function loadExistingQuestion(context: ServiceContext, questionId: string) {
-  const question = await loadQuestion(context, questionId);
-  if (question === null) {
-    throw new UserError('This question has been deleted.');
-  }
-  return question;
 }
 
 function readRequiredImage(context: ServiceContext, uri: string): Promise<string> {
@@ -47,7 +43,7 @@ export async function loadInitialAnswer(
   if (target.kind === 'newQuestion') {
     return EMPTY_ANSWER_DRAFT;
   }
-  const question = await loadExistingQuestion(context, target.questionId);
+  const question = await requireQuestion(context.database, target.questionId);
   return mapOptionRects(createAnswerDraft(question), () => null);
 }
 
@@ -55,7 +51,7 @@ export async function openSavedAnswer(
   context: ServiceContext,
   questionId: string,
 ): Promise<SavedAnswer> {
-  const question = await loadExistingQuestion(context, questionId);
+  const question = await requireQuestion(context.database, questionId);
   return {
     draft: createAnswerDraft(question),
     imageBase64: await readRequiredImage(context, question.imageUri),
@@ -69,7 +65,7 @@ export async function openSavedCleanUp(
   questionId: string,
 ): Promise<SavedCleanUp> {
   const imaging = getImagingContext(context);
-  const {originalUri, maskUri, imageEdits} = await loadExistingQuestion(context, questionId);
+  const {originalUri, maskUri, imageEdits} = await requireQuestion(context.database, questionId);
   const originalBase64 = await readRequiredImage(context, originalUri);
   const crop = decodeImage(imaging, originalBase64);
   const mask =

@@ -2,6 +2,7 @@ import type {Locator} from 'playwright-core';
 
 import {getFittedFrame, toViewportPoint} from '../../../src/components/zoom/zoomGeometry';
 import type {Point, Size} from '../../../src/types/geometry';
+import {addNote, addSubject} from './librarySteps';
 import type {Phone} from './Phone';
 
 const CAMERA_PHOTO_SIZE: Size = {width: 1350, height: 1800};
@@ -42,13 +43,9 @@ export function selectRadio(phone: Phone, name: string): Promise<void> {
 /** Creates the subject "Physics" and its note "Midterm", and opens Source for it. */
 export async function openSource(phone: Phone): Promise<void> {
   phone.page.setDefaultTimeout(IMAGING_TIMEOUT_MILLISECONDS);
-  await phone.tapButton('Add subject');
-  await phone.fillField('Name', 'Physics');
-  await phone.tapButton('Save');
+  await addSubject(phone, 'Physics');
   await phone.tapButton(/^Physics/);
-  await phone.tapButton('Add note');
-  await phone.fillField('Title', 'Midterm');
-  await phone.tapButton('Save');
+  await addNote(phone, 'Midterm');
   await phone.tapButton(/^Midterm/);
   await phone.tapButton('Add Question');
 }

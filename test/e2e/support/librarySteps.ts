@@ -25,7 +25,7 @@ export async function dismissOverlay(phone: Phone): Promise<void> {
   await phone.getButton('Dismiss').tap({position: {x: 8, y: 8}});
 }
 
-export function waitForOverlaysToClose(phone: Phone): Promise<void> {
+function waitForOverlaysToClose(phone: Phone): Promise<void> {
   return phone.page.getByLabel('Dismiss').last().waitFor({state: 'detached'});
 }
 

@@ -1,9 +1,9 @@
+import {openSampleNote} from './librarySteps';
 import type {Phone} from './Phone';
 
 /** Opens the builder on the sample library's "Biology · Midterm", from the home screen. */
 export async function openWorkbookBuilder(phone: Phone): Promise<void> {
-  await phone.tapButton(/^Biology/);
-  await phone.tapButton(/^Midterm/);
+  await openSampleNote(phone);
   await phone.tapButton('Make Workbook');
   await phone.waitForText('Select all');
 }

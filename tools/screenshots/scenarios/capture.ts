@@ -12,6 +12,7 @@ import {
   SHORT_QUESTION,
   waitForRecognition,
 } from '../../../test/e2e/support/captureSteps';
+import {openSampleNote} from '../../../test/e2e/support/librarySteps';
 import type {Phone} from '../../../test/e2e/support/Phone';
 import type {Capture, Scenario} from '../Scenario';
 
@@ -126,8 +127,7 @@ export const scenarios: Scenario[] = [
     name: 'edit',
     library: 'sample',
     async run(phone: Phone, capture: Capture): Promise<void> {
-      await phone.tapButton(/^Biology/);
-      await phone.tapButton(/^Midterm/);
+      await openSampleNote(phone);
       await phone.tapButton(/^Question 1,/);
       await phone.tapButton('Edit answer');
       await capture('edit-answer');

@@ -12,7 +12,7 @@ import {ShortAnswerField} from '../../../components/ShortAnswerField';
 import {Text} from '../../../components/Text';
 import {useAnnouncement} from '../../../components/useAnnouncement';
 import {ZoomableView} from '../../../components/zoom/ZoomableView';
-import {getAnswerProblem} from '../../../domain/answerDraft';
+import {getAnswerError} from '../../../domain/answerDraft';
 import {countCharacters, MAX_SHORT_ANSWER_LENGTH} from '../../../domain/textLimits';
 import type {AnswerStore} from '../../../stores/answerStore';
 import {SPACING} from '../../../theme/tokens';
@@ -58,9 +58,9 @@ export function AnswerForm({
 
   const characterCount = countCharacters(draft.shortAnswer);
   const isTooLong = draft.type === 'short' && characterCount > MAX_SHORT_ANSWER_LENGTH;
-  const problem = pressedTitle !== null || isTooLong ? getAnswerProblem(draft) : null;
+  const error = pressedTitle !== null || isTooLong ? getAnswerError(draft) : null;
   // The short answer's field announces its own error.
-  useAnnouncement(draft.type === 'choice' ? problem : null);
+  useAnnouncement(draft.type === 'choice' ? error : null);
 
   function changeType(type: QuestionType) {
     store.setState({type});
@@ -72,7 +72,7 @@ export function AnswerForm({
       return;
     }
     setPressedTitle(title);
-    if (getAnswerProblem(store.getState()) === null) {
+    if (getAnswerError(store.getState()) === null) {
       onSave();
     } else if (draft.type === 'short') {
       scrollViewProps.ref.current?.scrollToEnd();
@@ -81,8 +81,8 @@ export function AnswerForm({
 
   const footer = (
     <BottomBar>
-      {draft.type === 'choice' && problem !== null && (
-        <View style={styles.problem}>
+      {draft.type === 'choice' && error !== null && (
+        <View style={styles.error}>
           <Icon name="error-outline" size={18} color="error" />
           <Text
             role="alert"
@@ -91,7 +91,7 @@ export function AnswerForm({
             maxFontSizeMultiplier={1.4}
             style={styles.fill}
           >
-            {problem}
+            {error}
           </Text>
         </View>
       )}
@@ -132,7 +132,7 @@ export function AnswerForm({
               <ShortAnswerField
                 label="Correct answer"
                 hint={`${characterCount} / ${MAX_SHORT_ANSWER_LENGTH}`}
-                error={problem}
+                error={error}
                 value={draft.shortAnswer}
                 onChangeText={shortAnswer => store.setState({shortAnswer})}
                 onFocus={onFieldFocus}
@@ -147,6 +147,6 @@ export function AnswerForm({
 
 const styles = StyleSheet.create({
   content: {gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm},
-  problem: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  error: {flexDirection: 'row', alignItems: 'center', gap: 6},
   fill: {flex: 1},
 });

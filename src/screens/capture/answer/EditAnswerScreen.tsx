@@ -5,13 +5,13 @@ import {Header} from '../../../components/Header';
 import {QueryResult} from '../../../components/QueryResult';
 import {Screen} from '../../../components/Screen';
 import {useServiceContext} from '../../../context/ServiceProvider';
+import {useResource} from '../../../context/useResource';
 import type {ScreenProps} from '../../../navigation/types';
 import {openSavedAnswer, type SavedAnswer} from '../../../services/capture/openSavedQuestion';
 import {updateQuestionAnswer} from '../../../services/saveQuestion';
 import {createAnswerStore, waitForAnswer} from '../../../stores/answerStore';
 import {showToast} from '../../../stores/toastStore';
 import {useGuardedSave} from '../useGuardedSave';
-import {useResource} from '../useResource';
 import {AnswerForm} from './AnswerForm';
 
 const HEADER = <Header title="Edit answer" exitKind="close" />;

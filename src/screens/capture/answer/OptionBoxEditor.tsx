@@ -9,7 +9,12 @@ import {ZoomedContent} from '../../../components/zoom/ZoomedContent';
 import type {OptionDraft} from '../../../domain/answerDraft';
 import {useDragGesture} from '../useDragGesture';
 import {CleanedImage, IMAGE_PADDING, type AnswerImage} from './ImageCard';
-import {computeDraggedRect, findOptionGrip, findTouchedBox, type OptionGrip} from './optionDrag';
+import {
+  computeDraggedRect,
+  findDragTarget,
+  findTouchedBox,
+  type OptionDragTarget,
+} from './optionDrag';
 import {OptionOutline, type DraggedBox} from './OptionOutline';
 
 interface OptionBoxEditorProps {
@@ -31,7 +36,7 @@ export function OptionBoxEditor({
   const zoom = useZoomTransform(image, {padding: IMAGE_PADDING});
   const {frame} = zoom;
   const boxes = options.flatMap(({key, rect}) => (rect ? {key, rect} : []));
-  const grip = useSharedValue<OptionGrip>(null);
+  const dragTarget = useSharedValue<OptionDragTarget>(null);
   const draggedBox = useSharedValue<DraggedBox | null>(null);
 
   // The dragged box stays until a render shows its result, so that it does not flicker.
@@ -46,12 +51,12 @@ export function OptionBoxEditor({
   const dragGesture = useDragGesture({
     onBegin(start) {
       'worklet';
-      grip.set(findOptionGrip(boxes, selectedKey, frame.get(), start));
+      dragTarget.set(findDragTarget(boxes, selectedKey, frame.get(), start));
     },
     onMove(start, position) {
       'worklet';
-      const rect = computeDraggedRect(grip.get(), frame.get(), start, position);
-      draggedBox.set(rect && {key: grip.get()?.key ?? null, rect});
+      const rect = computeDraggedRect(dragTarget.get(), frame.get(), start, position);
+      draggedBox.set(rect && {key: dragTarget.get()?.key ?? null, rect});
     },
     onFinish(outcome, start) {
       'worklet';

@@ -3,9 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, type DerivedValue} from 'react-native-reanimated';
 
 import {Text} from '../../../components/Text';
-import {toViewportPoint, type Frame} from '../../../components/zoom/zoomGeometry';
+import {toViewportPoint} from '../../../components/zoom/zoomGeometry';
 import {PAPER_COLORS, RADIUS} from '../../../theme/tokens';
-import type {NormalizedRect} from '../../../types/geometry';
+import type {Frame, NormalizedRect} from '../../../types/geometry';
 
 const TAG_SIZE = 16;
 const HANDLE_SIZE = 12;

@@ -1,22 +1,22 @@
-import {findOptionGrip, findTouchedBox} from './optionDrag';
+import {findDragTarget, findTouchedBox} from './optionDrag';
 
 const FRAME = {x: 0, y: 0, width: 400, height: 200};
 const BOX = {key: 7, rect: {x: 0.1, y: 0.1, w: 0.5, h: 0.1}};
 const BOTTOM_LEFT_CORNER = {x: 41, y: 39};
 
 test('a drag from the corner of an unselected box draws the next box', () => {
-  expect(findOptionGrip([BOX], null, FRAME, BOTTOM_LEFT_CORNER)).toBeNull();
+  expect(findDragTarget([BOX], null, FRAME, BOTTOM_LEFT_CORNER)).toBeNull();
 });
 
 test('a drag from the corner of the selected box resizes it', () => {
-  expect(findOptionGrip([BOX], BOX.key, FRAME, BOTTOM_LEFT_CORNER)).toEqual({
+  expect(findDragTarget([BOX], BOX.key, FRAME, BOTTOM_LEFT_CORNER)).toEqual({
     ...BOX,
     handle: {kind: 'corner', index: 3},
   });
 });
 
 test('a drag from the middle of an unselected box moves it', () => {
-  expect(findOptionGrip([BOX], null, FRAME, {x: 140, y: 30})).toEqual({
+  expect(findDragTarget([BOX], null, FRAME, {x: 140, y: 30})).toEqual({
     ...BOX,
     handle: {kind: 'body'},
   });

@@ -1,23 +1,23 @@
-import {toContentPoint, toViewportPoint, type Frame} from '../../../components/zoom/zoomGeometry';
+import {toContentPoint, toViewportPoint} from '../../../components/zoom/zoomGeometry';
 import type {OptionDraft} from '../../../domain/answerDraft';
 import {getRectCorners, mapQuad} from '../../../domain/quad';
 import {createRegion, dragRect, findHandle, type Handle} from '../../../domain/quadHandles';
-import type {NormalizedRect, Point} from '../../../types/geometry';
+import type {Frame, NormalizedRect, Point} from '../../../types/geometry';
 
 /** In viewport points. It is less than the crop's, because option boxes lie close together. */
-const HANDLE_REACH = 18;
+const HANDLE_HIT_RADIUS = 18;
 
 export interface OptionBox extends Pick<OptionDraft, 'key'> {
   rect: NormalizedRect;
 }
 
 /** Null stands for a drag that draws a new box. */
-export type OptionGrip = (OptionBox & {handle: Handle}) | null;
+export type OptionDragTarget = (OptionBox & {handle: Handle}) | null;
 
 function findBoxHandle({rect}: OptionBox, frame: Frame, touch: Point): Handle | null {
   'worklet';
   const outline = mapQuad(getRectCorners(rect), corner => toViewportPoint(frame, corner));
-  return findHandle(outline, touch, HANDLE_REACH);
+  return findHandle(outline, touch, HANDLE_HIT_RADIUS);
 }
 
 /** Returns the smallest of `boxes` that contains `touch`, which is in viewport points. */
@@ -34,12 +34,12 @@ export function findTouchedBox(boxes: OptionBox[], frame: Frame, touch: Point): 
  * Only the selected box can be resized, and any other moves only from its middle. A drag from the
  * border of one option can thus draw the option next to it.
  */
-export function findOptionGrip(
+export function findDragTarget(
   boxes: OptionBox[],
   selectedKey: number | null,
   frame: Frame,
   touch: Point,
-): OptionGrip {
+): OptionDragTarget {
   'worklet';
   const selectedBox = boxes.find(box => box.key === selectedKey);
   const selectedHandle = selectedBox && findBoxHandle(selectedBox, frame, touch);
@@ -53,7 +53,7 @@ export function findOptionGrip(
 
 /** Returns null while a new box is still too small. */
 export function computeDraggedRect(
-  grip: OptionGrip,
+  dragTarget: OptionDragTarget,
   frame: Frame,
   start: Point,
   position: Point,
@@ -61,7 +61,7 @@ export function computeDraggedRect(
   'worklet';
   const from = toContentPoint(frame, start);
   const to = toContentPoint(frame, position);
-  return grip
-    ? dragRect(grip.rect, grip.handle, {x: to.x - from.x, y: to.y - from.y})
+  return dragTarget
+    ? dragRect(dragTarget.rect, dragTarget.handle, {x: to.x - from.x, y: to.y - from.y})
     : createRegion([from, to]);
 }

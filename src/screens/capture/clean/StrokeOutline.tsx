@@ -6,8 +6,9 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import {toViewportPoint, type Frame} from '../../../components/zoom/zoomGeometry';
+import {toViewportPoint} from '../../../components/zoom/zoomGeometry';
 import {PAPER_COLORS} from '../../../theme/tokens';
+import type {Frame} from '../../../types/geometry';
 import type {Stroke} from '../../../types/imageEdits';
 
 interface StrokeOutlineProps {

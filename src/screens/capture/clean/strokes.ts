@@ -1,6 +1,6 @@
 import {clampPoint, getBoundingRect, getDistance} from '../../../domain/quad';
-import {toContentPoint, toViewportPoint, type Frame} from '../../../components/zoom/zoomGeometry';
-import type {Point} from '../../../types/geometry';
+import {toContentPoint, toViewportPoint} from '../../../components/zoom/zoomGeometry';
+import type {Frame, Point} from '../../../types/geometry';
 import type {Stroke} from '../../../types/imageEdits';
 
 export type Tool = Stroke['tool'];

@@ -3,7 +3,7 @@ import type {PanGesture} from 'react-native-gesture-handler';
 import {useSharedValue, type DerivedValue, type SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
-import type {Frame} from '../../../components/zoom/zoomGeometry';
+import type {Frame} from '../../../types/geometry';
 import type {Stroke} from '../../../types/imageEdits';
 import {useDragGesture} from '../useDragGesture';
 import {beginStroke, extendStroke, touchesPage, type Tool} from './strokes';

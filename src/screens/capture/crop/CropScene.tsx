@@ -2,10 +2,9 @@ import {Group, Path, Picture, type SkPicture} from '@shopify/react-native-skia';
 import type {ReactElement} from 'react';
 import {useDerivedValue, type DerivedValue} from 'react-native-reanimated';
 
-import type {Frame} from '../../../components/zoom/zoomGeometry';
 import {WHOLE_IMAGE} from '../../../domain/suggestRegion';
 import {PAPER_COLORS} from '../../../theme/tokens';
-import type {Quad} from '../../../types/geometry';
+import type {Frame, Quad} from '../../../types/geometry';
 import {formatOutlines, toViewportQuad} from './cropPaths';
 
 export interface CropSceneProps {

@@ -2,9 +2,8 @@ import {Group, Path} from '@shopify/react-native-skia';
 import type {ReactElement} from 'react';
 import {useDerivedValue, type DerivedValue} from 'react-native-reanimated';
 
-import type {Frame} from '../../../components/zoom/zoomGeometry';
 import {COLORS, PAPER_COLORS} from '../../../theme/tokens';
-import type {Quad} from '../../../types/geometry';
+import type {Frame, Quad} from '../../../types/geometry';
 import {formatCheckMarks, formatDots, formatOutlines} from './cropPaths';
 import {getQuadCenter, toViewportQuad} from './cropPaths';
 

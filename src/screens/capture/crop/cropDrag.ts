@@ -1,4 +1,4 @@
-import {toContentPoint, toViewportPoint, type Frame} from '../../../components/zoom/zoomGeometry';
+import {toContentPoint, toViewportPoint} from '../../../components/zoom/zoomGeometry';
 import {
   clampPoint,
   CORNER_INDEXES,
@@ -19,10 +19,10 @@ import {
   type Handle,
 } from '../../../domain/quadHandles';
 import type {CropMode} from '../../../stores/captureStore';
-import type {Point, Quad} from '../../../types/geometry';
+import type {Frame, Point, Quad} from '../../../types/geometry';
 
 /** In viewport points on either side of the outline, which makes a 48-point target. */
-const HANDLE_REACH = 24;
+const HANDLE_HIT_RADIUS = 24;
 
 /** In viewport points. A shorter drag is a slipped tap, which must not replace the box. */
 const MIN_DRAW_DISTANCE = 24;
@@ -42,14 +42,14 @@ function touchesDrawnHandle(outline: Quad, touch: Point): boolean {
   const edgeMiddles = CORNER_INDEXES.map(index =>
     interpolatePoint(...getEdge(outline, index), 0.5),
   );
-  return [...outline, ...edgeMiddles].some(point => getDistance(point, touch) <= HANDLE_REACH);
+  return [...outline, ...edgeMiddles].some(point => getDistance(point, touch) <= HANDLE_HIT_RADIUS);
 }
 
 /** `touch` is in viewport points, and `frame` is the photo's. */
 export function beginCropDrag(mode: CropMode, corners: Quad, frame: Frame, touch: Point): CropDrag {
   'worklet';
   const outline = mapQuad(corners, corner => toViewportPoint(frame, corner));
-  let handle = findHandle(outline, touch, HANDLE_REACH);
+  let handle = findHandle(outline, touch, HANDLE_HIT_RADIUS);
   const {w, h} = getBoundingRect(corners);
   if (w * h > MAX_MOVABLE_AREA && !touchesDrawnHandle(outline, touch)) {
     handle = null;

@@ -1,4 +1,4 @@
-import {toViewportPoint, type Frame} from '../../../components/zoom/zoomGeometry';
+import {toViewportPoint} from '../../../components/zoom/zoomGeometry';
 import {
   CORNER_INDEXES,
   getDistance,
@@ -6,7 +6,7 @@ import {
   interpolatePoint,
   mapQuad,
 } from '../../../domain/quad';
-import type {Point, Quad} from '../../../types/geometry';
+import type {Frame, Point, Quad} from '../../../types/geometry';
 
 // These functions return SVG path data in viewport points. Unlike an SkPath, it needs no disposal.
 

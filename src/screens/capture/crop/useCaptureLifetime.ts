@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect} from 'react';
 
-import {requestConfirmation} from '../../../components/overlay/dialogs';
+import {confirmDiscard} from '../../../components/overlay/dialogs';
 import {useServiceContext} from '../../../context/ServiceProvider';
 import {formatCount} from '../../../domain/formatCount';
 import {deletePickedPhotos} from '../../../services/capture/photos';
@@ -40,14 +40,10 @@ export function useLeaveConfirmation(hasPhoto: boolean): void {
 
 function confirmLeaving(photoCount: number, savedCount: number): Promise<boolean> {
   const savedQuestions = `${formatCount(savedCount, 'question')} that you saved`;
-  return requestConfirmation({
-    title: photoCount === 1 ? 'Discard this photo?' : `Discard ${photoCount} photos?`,
-    message:
-      savedCount === 0
-        ? 'Nothing has been saved yet.'
-        : `The ${savedQuestions} will stay in your note.`,
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    isDestructive: true,
-  });
+  return confirmDiscard(
+    photoCount === 1 ? 'Discard this photo?' : `Discard ${photoCount} photos?`,
+    savedCount === 0
+      ? 'Nothing has been saved yet.'
+      : `The ${savedQuestions} will stay in your note.`,
+  );
 }

@@ -1,9 +1,13 @@
-import {requestConfirmation, showMessageDialog} from '../../../components/overlay/dialogs';
+import {
+  confirmDiscard,
+  requestConfirmation,
+  showMessageDialog,
+} from '../../../components/overlay/dialogs';
 import {showActionMenu} from '../../../components/overlay/menus';
 import {useServiceContext} from '../../../context/ServiceProvider';
 import {goToNextPhoto, replacePhoto, useCaptureStore} from '../../../stores/captureStore';
 import type {CaptureTarget} from '../../../types/entities';
-import type {PickerProblem} from '../source/pickerProblems';
+import type {PickerFailure} from '../source/pickerFailures';
 import {usePhotoPicker} from '../source/usePhotoPicker';
 
 export interface PhotoActions {
@@ -15,13 +19,10 @@ export interface PhotoActions {
 async function confirmDiscardingQuestion(): Promise<boolean> {
   return (
     useCaptureStore.getState().question === null ||
-    requestConfirmation({
-      title: 'Discard this question?',
-      message: 'You haven’t saved the question that you cropped from this photo.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    })
+    confirmDiscard(
+      'Discard this question?',
+      'You haven’t saved the question that you cropped from this photo.',
+    )
   );
 }
 
@@ -29,7 +30,7 @@ async function confirmDiscardingQuestion(): Promise<boolean> {
 export function usePhotoActions(target: CaptureTarget): PhotoActions {
   const {permissions} = useServiceContext();
 
-  async function explainProblem({title, message, isFixedInSettings}: PickerProblem) {
+  async function explainFailure({title, message, isFixedInSettings}: PickerFailure) {
     if (!isFixedInSettings) {
       showMessageDialog(title, message);
     } else if (await requestConfirmation({title, message, confirmLabel: 'Open settings'})) {
@@ -37,7 +38,7 @@ export function usePhotoActions(target: CaptureTarget): PhotoActions {
     }
   }
 
-  const picker = usePhotoPicker(target, {onPicked: replacePhoto, onProblem: explainProblem});
+  const picker = usePhotoPicker(target, {onPicked: replacePhoto, onFailure: explainFailure});
 
   return {
     isPicking: picker.isRunning,

@@ -13,7 +13,7 @@ import {loadInitialAnswer} from '../../../services/capture/openSavedQuestion';
 import type {PhotoSource} from '../../../services/capture/photos';
 import {loadSettings} from '../../../services/settings';
 import {startCapture} from '../../../stores/captureStore';
-import {CAMERA_DENIED, type PickerProblem} from './pickerProblems';
+import {CAMERA_DENIED, type PickerFailure} from './pickerFailures';
 import {SourceGuide} from './SourceGuide';
 import {usePhotoPicker} from './usePhotoPicker';
 
@@ -25,13 +25,13 @@ const SOURCE_BUTTONS = {
 export function SourceScreen({navigation, route}: ScreenProps<'Source'>): ReactElement {
   const {target} = route.params;
   const context = useServiceContext();
-  const [problem, setProblem] = useState<PickerProblem | null>(null);
+  const [failure, setFailure] = useState<PickerFailure | null>(null);
   const [activeSource, setActiveSource] = useState<PhotoSource>();
 
   useEffect(() => {
     async function checkCameraPermission() {
       const permission = await context.permissions.getCameraPermission();
-      setProblem(permission === 'denied' ? CAMERA_DENIED : null);
+      setFailure(permission === 'denied' ? CAMERA_DENIED : null);
     }
     void checkCameraPermission();
     return subscribeToForeground(checkCameraPermission);
@@ -44,7 +44,7 @@ export function SourceScreen({navigation, route}: ScreenProps<'Source'>): ReactE
     navigation.replace('Crop', {target});
   }
 
-  const picker = usePhotoPicker(target, {onPicked: openCrop, onProblem: setProblem});
+  const picker = usePhotoPicker(target, {onPicked: openCrop, onFailure: setFailure});
   const openSettings = useAsyncAction('Couldn’t open settings', () =>
     context.permissions.openSystemSettings('application'),
   );
@@ -63,12 +63,12 @@ export function SourceScreen({navigation, route}: ScreenProps<'Source'>): ReactE
     );
   }
 
-  const footer = problem ? (
+  const footer = failure ? (
     <BottomBar>
-      {problem.isFixedInSettings && (
+      {failure.isFixedInSettings && (
         <Button title="Open settings" icon="settings" onPress={openSettings.run} />
       )}
-      {renderSourceButton(problem.alternative, !problem.isFixedInSettings)}
+      {renderSourceButton(failure.alternative, !failure.isFixedInSettings)}
     </BottomBar>
   ) : (
     <BottomBar>
@@ -87,8 +87,8 @@ export function SourceScreen({navigation, route}: ScreenProps<'Source'>): ReactE
       }
       footer={footer}
     >
-      {problem ? (
-        <EmptyState icon={problem.icon} title={problem.title} message={problem.message} />
+      {failure ? (
+        <EmptyState icon={failure.icon} title={failure.title} message={failure.message} />
       ) : (
         <SourceGuide target={target} />
       )}

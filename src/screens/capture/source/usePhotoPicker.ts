@@ -9,17 +9,17 @@ import {
   type PhotoSource,
 } from '../../../services/capture/photos';
 import type {CaptureTarget} from '../../../types/entities';
-import {getPickerProblem, type PickerProblem} from './pickerProblems';
+import {getPickerFailure, type PickerFailure} from './pickerFailures';
 
 interface PhotoPickerCallbacks {
   onPicked(paths: string[]): void | Promise<void>;
-  onProblem(problem: PickerProblem): void | Promise<void>;
+  onFailure(failure: PickerFailure): void | Promise<void>;
 }
 
 /** Opens the camera or the gallery. A cancelled pick calls neither callback. */
 export function usePhotoPicker(
   target: CaptureTarget,
-  {onPicked, onProblem}: PhotoPickerCallbacks,
+  {onPicked, onFailure}: PhotoPickerCallbacks,
 ): AsyncAction<[PhotoSource]> {
   const context = useServiceContext();
   const navigation = useNavigation();
@@ -32,7 +32,7 @@ export function usePhotoPicker(
         ? onPicked(result.paths)
         : deletePickedPhotos(context, result.paths));
     } else if (result.status !== 'cancelled') {
-      await onProblem(getPickerProblem(source, result.status));
+      await onFailure(getPickerFailure(source, result.status));
     }
   });
 }

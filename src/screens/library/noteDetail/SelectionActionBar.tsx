@@ -1,17 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 
-import {BottomBar} from '../../../components/BottomBar';
 import {ToolButton} from '../../../components/ToolButton';
 import {useAsyncAction} from '../../../components/useAsyncAction';
 import {useServiceContext} from '../../../context/ServiceProvider';
 import type {RootNavigation} from '../../../navigation/types';
 import {deleteQuestions, resetQuestions} from '../../../services/undo';
 import {openOverlay} from '../../../stores/overlayStore';
-import {SPACING} from '../../../theme/tokens';
 import type {Note} from '../../../types/entities';
 import {MoveQuestionsSheet} from '../shared/MoveQuestionsSheet';
+import {Toolbar} from '../shared/Toolbar';
 
 interface SelectionActionBarProps {
   note: Note;
@@ -47,7 +45,7 @@ export function SelectionActionBar({
 
   const toolProps = {disabled: questionIds.length === 0, color: 'text'} as const;
   return (
-    <BottomBar style={styles.bar}>
+    <Toolbar>
       <ToolButton
         {...toolProps}
         icon="play-arrow"
@@ -74,10 +72,6 @@ export function SelectionActionBar({
         color="error"
         onPress={() => deletion.run()}
       />
-    </BottomBar>
+    </Toolbar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', gap: 0, paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm},
-});

@@ -5,6 +5,7 @@ import {Card} from '../../../components/Card';
 import {OptionRegions} from '../../../components/OptionRegions';
 import {StoredImage} from '../../../components/StoredImage';
 import {ZoomableView} from '../../../components/zoom/ZoomableView';
+import {clampValue} from '../../../domain/clampValue';
 import {PAPER_COLORS, SPACING} from '../../../theme/tokens';
 import type {QuestionWithOptions} from '../../../types/library';
 
@@ -23,7 +24,7 @@ export function QuestionImageCard({question, isAnswerShown}: QuestionImageCardPr
   const window = useWindowDimensions();
   const fittedWidth = window.width - 2 * (SPACING.lg + IMAGE_PADDING);
   const fittedHeight = (fittedWidth * imageHeight) / imageWidth + 2 * IMAGE_PADDING;
-  const height = Math.min(Math.max(fittedHeight, MIN_HEIGHT), window.height * MAX_WINDOW_FRACTION);
+  const height = clampValue(fittedHeight, MIN_HEIGHT, window.height * MAX_WINDOW_FRACTION);
 
   return (
     <Card padding={0}>

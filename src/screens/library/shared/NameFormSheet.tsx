@@ -4,7 +4,7 @@ import type {z} from 'zod';
 
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
-import {requestConfirmation} from '../../../components/overlay/dialogs';
+import {confirmDiscard} from '../../../components/overlay/dialogs';
 import {useOverlay} from '../../../components/overlay/OverlayHost';
 import {Sheet} from '../../../components/overlay/Sheet';
 import {TextField} from '../../../components/TextField';
@@ -63,7 +63,7 @@ export function NameFormSheet({
   });
 
   async function dismissForm() {
-    if (!hasChanges || (await confirmDiscard())) {
+    if (!hasChanges || (await confirmDiscardingChanges())) {
       closeForm();
     }
   }
@@ -98,14 +98,8 @@ export function NameFormSheet({
   );
 }
 
-function confirmDiscard(): Promise<boolean> {
-  return requestConfirmation({
-    title: 'Discard your changes?',
-    message: 'What you entered has not been saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    isDestructive: true,
-  });
+function confirmDiscardingChanges(): Promise<boolean> {
+  return confirmDiscard('Discard your changes?', 'What you entered has not been saved.');
 }
 
 const styles = StyleSheet.create({

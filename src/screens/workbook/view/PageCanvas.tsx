@@ -11,9 +11,9 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDerivedValue, type DerivedValue} from 'react-native-reanimated';
 
-import type {Frame} from '../../../components/zoom/zoomGeometry';
 import {INK_COLORS, type PageElement} from '../../../domain/workbook/pageElements';
 import {PAGE_SIZE} from '../../../domain/workbook/pageGeometry';
+import type {Frame} from '../../../types/geometry';
 
 const PAGE_WIDTH = PAGE_SIZE.width;
 

@@ -3,7 +3,6 @@ import {StyleSheet, View, type TextStyle, type ViewStyle} from 'react-native';
 import Animated, {useAnimatedStyle, type DerivedValue} from 'react-native-reanimated';
 
 import {Text} from '../../../components/Text';
-import type {Frame} from '../../../components/zoom/zoomGeometry';
 import {
   INK_COLORS,
   type ImageElement,
@@ -12,6 +11,7 @@ import {
 } from '../../../domain/workbook/pageElements';
 import {PAGE_SIZE} from '../../../domain/workbook/pageGeometry';
 import {PAPER_COLORS, RADIUS, SPACING} from '../../../theme/tokens';
+import type {Frame} from '../../../types/geometry';
 
 /** About twice the fitted size: iOS scales text as a bitmap, and tiny font sizes round badly. */
 const POINTS_PER_MILLIMETER = 4;

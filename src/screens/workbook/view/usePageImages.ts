@@ -4,13 +4,13 @@ import {useEffect, useState} from 'react';
 import {useServiceContext} from '../../../context/ServiceProvider';
 import {
   getImageElements,
-  type Frame,
   type ImageElement,
   type WorkbookPage,
 } from '../../../domain/workbook/pageElements';
 import {consumeImage, drawScaledImage} from '../../../imaging/renderImage';
 import {getImagingContext} from '../../../services/getImagingContext';
 import {loadPrintImage} from '../../../services/workbook/loadPrintImage';
+import type {Frame} from '../../../types/geometry';
 
 /** About 800 px across a column, so a full page holds at most 15 MB of pixels. */
 const PIXELS_PER_MILLIMETER = 9;

@@ -1,7 +1,7 @@
 import type {IconName} from '../../../components/Icon';
 import type {PhotoSource} from '../../../services/capture/photos';
 
-export interface PickerProblem {
+export interface PickerFailure {
   icon: IconName;
   title: string;
   message: string;
@@ -10,7 +10,7 @@ export interface PickerProblem {
   isFixedInSettings: boolean;
 }
 
-export const CAMERA_DENIED: PickerProblem = {
+export const CAMERA_DENIED: PickerFailure = {
   icon: 'no-photography',
   title: 'Camera access is off',
   message:
@@ -19,7 +19,7 @@ export const CAMERA_DENIED: PickerProblem = {
   isFixedInSettings: true,
 };
 
-const GALLERY_DENIED: PickerProblem = {
+const GALLERY_DENIED: PickerFailure = {
   icon: 'hide-image',
   title: 'Photo access is off',
   message:
@@ -28,7 +28,7 @@ const GALLERY_DENIED: PickerProblem = {
   isFixedInSettings: true,
 };
 
-const CAMERA_UNAVAILABLE: PickerProblem = {
+const CAMERA_UNAVAILABLE: PickerFailure = {
   icon: 'no-photography',
   title: 'No camera available',
   message: 'The camera can’t be opened on this device. Choose a photo from your gallery instead.',
@@ -36,10 +36,10 @@ const CAMERA_UNAVAILABLE: PickerProblem = {
   isFixedInSettings: false,
 };
 
-export function getPickerProblem(
+export function getPickerFailure(
   source: PhotoSource,
   status: 'permissionDenied' | 'cameraUnavailable',
-): PickerProblem {
+): PickerFailure {
   if (status === 'cameraUnavailable') {
     return CAMERA_UNAVAILABLE;
   }
