@@ -58,6 +58,18 @@ test('a question at the very top of an uncropped photo can be drawn around', () 
   );
 });
 
+test('a question beside an edge handle of an uncropped photo can be drawn around', () => {
+  expect(dragCrop('box', WHOLE_IMAGE, {x: 20, y: 200}, {x: 360, y: 260})).toEqual(
+    approximate(getRectCorners({x: 0.05, y: 0.5, w: 0.85, h: 0.15})),
+  );
+});
+
+test('an edge handle of an uncropped photo moves its edge', () => {
+  expect(dragCrop('box', WHOLE_IMAGE, {x: 5, y: 200}, {x: 105, y: 210})).toEqual(
+    approximate(getRectCorners({x: 0.25, y: 0, w: 0.75, h: 1})),
+  );
+});
+
 test('a drag far from the quad moves its nearest corner', () => {
   expect(dragCrop('corners', BOX, {x: 20, y: 20}, {x: 60, y: 20})).toEqual(
     approximate([{x: 0.35, y: 0.25}, ...BOX.slice(1)]),

@@ -5,6 +5,7 @@ import {
   getBoundingRect,
   getDistance,
   getEdge,
+  getEdgeOffset,
   getRectCorners,
   interpolatePoint,
   mapQuad,
@@ -30,6 +31,9 @@ const MIN_DRAW_DISTANCE = 24;
 /** A box that covers more of the photo than this is redrawn by any drag that misses its handles. */
 const MAX_MOVABLE_AREA = 0.9;
 
+/** In viewport points. Deeper inside such a box, a drag starts at a question's margin and draws. */
+const EDGE_HANDLE_INNER_DEPTH = 10;
+
 export interface CropDrag {
   mode: CropMode;
   startCorners: Quad;
@@ -39,9 +43,9 @@ export interface CropDrag {
 
 function touchesDrawnHandle(outline: Quad, touch: Point): boolean {
   'worklet';
-  const edgeMiddles = CORNER_INDEXES.map(index =>
-    interpolatePoint(...getEdge(outline, index), 0.5),
-  );
+  const edgeMiddles = CORNER_INDEXES.filter(
+    index => getEdgeOffset(outline, index, touch) <= EDGE_HANDLE_INNER_DEPTH,
+  ).map(index => interpolatePoint(...getEdge(outline, index), 0.5));
   return [...outline, ...edgeMiddles].some(point => getDistance(point, touch) <= HANDLE_HIT_RADIUS);
 }
 
