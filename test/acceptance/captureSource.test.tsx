@@ -1,24 +1,18 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
-import {
-  continueToAnswer,
-  openCrop,
-  openSource,
-  pressControl,
-  typeText,
-  waitForText,
-} from '../support/captureFlow';
+import {continueToAnswer, openCrop, openSource, waitForText} from '../support/captureFlow';
 import {createTestPhoto} from '../support/createTestPhoto';
+import {pressButton, typeText} from '../support/userActions';
 
 const DAMAGED_FILE = new Uint8Array([1, 2, 3, 4]);
 
 test('a refused camera prompt explains why and opens the system settings', async () => {
   const context = await openSource({permissionPromptResponse: 'denied'});
 
-  await pressControl('Camera');
+  await pressButton('Camera');
   await waitForText('Camera access is off');
-  await pressControl('Open settings');
+  await pressButton('Open settings');
 
   expect(context.permissions.openedSettingsPages).toEqual(['application']);
 });
@@ -37,7 +31,7 @@ test('the camera is offered again on returning with the permission granted', asy
 test('a device without a camera is offered the gallery', async () => {
   await openSource({hasCamera: false});
 
-  await pressControl('Camera');
+  await pressButton('Camera');
 
   await waitForText('No camera available');
   expect(screen.getByRole('button', {name: 'Gallery'})).toBeOnTheScreen();
@@ -46,7 +40,7 @@ test('a device without a camera is offered the gallery', async () => {
 test('a cancelled pick stays on Source', async () => {
   await openSource();
 
-  await pressControl('Gallery');
+  await pressButton('Gallery');
 
   expect(screen.getByText('Photograph the page')).toBeOnTheScreen();
 });
@@ -55,16 +49,26 @@ test('saving moves on to the next picked photo', async () => {
   await openCrop([createTestPhoto(), createTestPhoto()]);
   await continueToAnswer();
 
-  typeText('Correct answer', '42');
-  await pressControl('Save');
+  await typeText('Correct answer', '42');
+  await pressButton('Save, next photo');
 
   await waitForText('Photo 2 of 2 · 1 saved');
+});
+
+test('saving can stay on a photo while others wait', async () => {
+  await openCrop([createTestPhoto(), createTestPhoto()]);
+  await continueToAnswer();
+
+  await typeText('Correct answer', '42');
+  await pressButton('Save, same photo');
+
+  await waitForText('Photo 1 of 2 · 1 saved');
 });
 
 test('a photo can be skipped', async () => {
   await openCrop([createTestPhoto(), createTestPhoto()]);
 
-  await pressControl('Skip photo');
+  await pressButton('Skip photo');
 
   await waitForText('Photo 2 of 2');
 });
@@ -73,7 +77,7 @@ test('a damaged file is explained, and the photos after it remain', async () => 
   await openCrop([DAMAGED_FILE, createTestPhoto()]);
   await waitForText(/damaged or isn’t an image/);
 
-  await pressControl('Next photo');
+  await pressButton('Next photo');
 
   expect(await screen.findByRole('img', {name: /^Photo to crop/})).toBeOnTheScreen();
 });
@@ -81,13 +85,13 @@ test('a damaged file is explained, and the photos after it remain', async () => 
 test('another photo is taken without leaving the flow', async () => {
   const context = await openCrop();
   await continueToAnswer();
-  typeText('Correct answer', '42');
-  await pressControl('Save and crop next');
+  await typeText('Correct answer', '42');
+  await pressButton('Save and crop next');
   await waitForText('1 saved');
 
   context.script.filesToPick.push(createTestPhoto());
-  await pressControl('New photo');
-  await pressControl('Camera');
+  await pressButton('New photo');
+  await pressButton('Camera');
 
   expect(await screen.findByRole('img', {name: /0 questions saved from it/})).toBeOnTheScreen();
 });
@@ -96,9 +100,9 @@ test('leaving deletes the picked files, opened or not', async () => {
   const context = await openCrop([createTestPhoto(), createTestPhoto(), createTestPhoto()]);
   await waitForText('Photo 1 of 3');
 
-  await pressControl('Close');
+  await pressButton('Close');
   await waitForText('Discard 3 photos?');
-  await pressControl('Discard');
+  await pressButton('Discard');
 
   await waitFor(() => expect(context.fileStorage.listFilePaths('/cache')).toEqual([]));
 });

@@ -5,7 +5,7 @@ import {useStore} from 'zustand';
 import {BottomBar} from '../../../components/BottomBar';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
-import {Icon, type IconName} from '../../../components/Icon';
+import {Icon} from '../../../components/Icon';
 import {Screen} from '../../../components/Screen';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {ShortAnswerField} from '../../../components/ShortAnswerField';
@@ -27,9 +27,8 @@ const TYPE_OPTIONS = [
   {value: 'choice', label: 'Multiple choice'},
 ] as const;
 
-export interface SaveButton {
+interface SaveButton {
   title: string;
-  icon?: IconName;
   /** Called only when the answer is valid. */
   onSave(): void;
 }
@@ -100,7 +99,6 @@ export function AnswerForm({
           <Button
             key={button.title}
             title={button.title}
-            icon={button.icon}
             variant={index === buttons.length - 1 ? 'filled' : 'tonal'}
             isBusy={isSaving && pressedTitle === button.title}
             onPress={() => submitAnswer(button)}

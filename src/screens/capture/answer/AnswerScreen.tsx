@@ -16,9 +16,10 @@ import {
   type QuestionDraft,
 } from '../../../stores/captureStore';
 import {showToast} from '../../../stores/toastStore';
+import type {CaptureTarget} from '../../../types/entities';
 import {StepIndicator} from '../StepIndicator';
 import {useGuardedSave} from '../useGuardedSave';
-import {AnswerForm, type SaveButton} from './AnswerForm';
+import {AnswerForm} from './AnswerForm';
 import type {AnswerImage} from './ImageCard';
 
 /** Crop, Clean and Answer. */
@@ -26,11 +27,22 @@ const FLOW_SCREEN_COUNT = 3;
 
 type Destination = 'samePhoto' | 'nextPhoto' | 'exit';
 
-const BUTTON_LABELS: Record<Destination, Omit<SaveButton, 'onSave'>> = {
-  samePhoto: {title: 'Save and crop next'},
-  nextPhoto: {title: 'Save', icon: 'skip-next'},
-  exit: {title: 'Save'},
-};
+/** Returns the title and the destination of each Save button, the filled one last. */
+function listSaveChoices(target: CaptureTarget, hasNextPhoto: boolean): [string, Destination][] {
+  if (target.kind !== 'newQuestion') {
+    return [['Save', 'exit']];
+  }
+  if (hasNextPhoto) {
+    return [
+      ['Save, same photo', 'samePhoto'],
+      ['Save, next photo', 'nextPhoto'],
+    ];
+  }
+  return [
+    ['Save and crop next', 'samePhoto'],
+    ['Save', 'exit'],
+  ];
+}
 
 export function AnswerScreen(props: ScreenProps<'Answer'>): ReactNode {
   const question = useCaptureStore(state => state.question);
@@ -88,9 +100,6 @@ function DraftAnswer({
     },
   });
 
-  const destinations: Destination[] =
-    target.kind === 'newQuestion' ? ['samePhoto', hasNextPhoto ? 'nextPhoto' : 'exit'] : ['exit'];
-
   return (
     <AnswerForm
       header={
@@ -102,8 +111,8 @@ function DraftAnswer({
       store={question.answerStore}
       image={image}
       isSaving={save.isRunning}
-      buttons={destinations.map(destination => ({
-        ...BUTTON_LABELS[destination],
+      buttons={listSaveChoices(target, hasNextPhoto).map(([title, destination]) => ({
+        title,
         onSave: () => save.run(destination),
       }))}
     />
