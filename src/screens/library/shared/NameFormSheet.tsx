@@ -85,7 +85,7 @@ export function NameFormSheet({
           placeholder={field.placeholder}
           value={name}
           onChangeText={onNameChange}
-          hint={`${length}/${field.maxLength}`}
+          hint={`${length} / ${field.maxLength}`}
           error={hasSubmitted || length > field.maxLength ? validationMessage : null}
           autoFocus={autoFocus}
           returnKeyType="done"
