@@ -36,6 +36,7 @@ test.each([
   ['cell wall of a plant', 'plant cell'],
   ['100% of x_1', '0% x_'],
   ["'; DROP TABLE questions", "'; drop"],
+  ['a<b </div><script>', 'a<b </div>'],
 ])('the answer %j is found by %j', async (answer, query) => {
   const questionId = await addQuestion(context, noteId, {answer});
   expect(await findQuestionIds(query)).toEqual([questionId]);

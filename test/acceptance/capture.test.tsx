@@ -9,12 +9,11 @@ import {
   openAnswer,
   openCrop,
   openSource,
-  pressControl,
-  typeText,
   waitForLabels,
   waitForText,
 } from '../support/captureFlow';
 import {createTestPhoto} from '../support/createTestPhoto';
+import {pressButton, pressControl, typeText} from '../support/userActions';
 
 const LABELS = ['A. Ribosome', 'B. Mitochondrion', 'C. Golgi apparatus', 'D. Lysosome'];
 
@@ -22,7 +21,7 @@ async function openChoiceAnswer(labels: string[]) {
   const context = await openAnswer();
   const recognizeText = jest.spyOn(context.textRecognizer, 'recognizeText');
   labels.forEach(label => recognizeText.mockResolvedValueOnce(`${label}\n`));
-  await pressControl('Multiple choice', 'radio');
+  await pressControl('radio', 'Multiple choice');
   await drawOptionBoxes(labels.length);
   await waitForLabels(labels);
   return context;
@@ -32,13 +31,13 @@ test('a photo that is cropped, erased and answered shows "0 correct"', async () 
   const context = await openSource();
   context.script.filesToPick.push(createTestPhoto());
 
-  await pressControl('Camera');
+  await pressButton('Camera');
   await dragDiagonal('crop', {x: 0.1, y: 0.1, w: 0.8, h: 0.4});
-  await pressControl('Confirm');
+  await pressButton('Confirm');
   await dragDiagonal('clean', {x: 0.1, y: 0.3, w: 0.3, h: 0}, {width: 256, height: 96});
-  await pressControl('Next');
-  typeText('Correct answer', 'Mitochondria');
-  await pressControl('Save');
+  await pressButton('Next');
+  await typeText('Correct answer', 'Mitochondria');
+  await pressButton('Save');
 
   await waitForText('0 correct');
   expect(await loadSavedQuestions(context)).toMatchObject([
@@ -54,7 +53,7 @@ test('a photo that is cropped, erased and answered shows "0 correct"', async () 
 test('removing one of four recognized options leaves three', async () => {
   await openChoiceAnswer(LABELS);
 
-  await pressControl('Remove option 4');
+  await pressButton('Remove option 4');
 
   await waitForLabels(LABELS.slice(0, 3));
 });
@@ -62,7 +61,7 @@ test('removing one of four recognized options leaves three', async () => {
 test('saving without a correct option is blocked, and says why', async () => {
   const context = await openChoiceAnswer(LABELS);
 
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Choose the correct option.');
   expect(await loadSavedQuestions(context)).toEqual([]);
@@ -71,8 +70,8 @@ test('saving without a correct option is blocked, and says why', async () => {
 test('options are saved with their labels, boxes and the correct one', async () => {
   const context = await openChoiceAnswer(['Yes', 'No']);
 
-  await pressControl('Option 2 is correct', 'radio');
-  await pressControl('Save');
+  await pressControl('radio', 'Option 2 is correct');
+  await pressButton('Save');
 
   await waitForText('0 correct');
   const [question] = await loadSavedQuestions(context);
@@ -86,13 +85,13 @@ test('Save waits for labels that are still being recognized', async () => {
   const context = await openAnswer();
   context.script.recognizedText = 'Late';
   const finishRecognition = blockMethod(context.textRecognizer, 'recognizeText');
-  await pressControl('Multiple choice', 'radio');
-  await pressControl('Add option');
-  await pressControl('Add option');
-  typeText('Option 1 label', 'Typed');
-  await pressControl('Option 1 is correct', 'radio');
+  await pressControl('radio', 'Multiple choice');
+  await pressButton('Add option');
+  await pressButton('Add option');
+  await typeText('Option 1 label', 'Typed');
+  await pressControl('radio', 'Option 1 is correct');
 
-  await pressControl('Save');
+  await pressButton('Save');
   await finishRecognition();
 
   await waitForText('0 correct');
@@ -104,7 +103,7 @@ test('a recognition failure leaves the label empty', async () => {
   const context = await openAnswer();
   context.device.failsTextRecognition = true;
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-  await pressControl('Multiple choice', 'radio');
+  await pressControl('radio', 'Multiple choice');
 
   await drawOptionBoxes(1);
 
@@ -113,7 +112,7 @@ test('a recognition failure leaves the label empty', async () => {
 
 test('an eleventh box is refused', async () => {
   await openAnswer();
-  await pressControl('Multiple choice', 'radio');
+  await pressControl('radio', 'Multiple choice');
 
   await drawOptionBoxes(11);
 
@@ -127,8 +126,8 @@ test.each([
 ])('an invalid short answer is blocked (%#)', async (answer, expected) => {
   await openAnswer();
 
-  typeText('Correct answer', answer);
-  await pressControl('Save');
+  await typeText('Correct answer', answer);
+  await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(expected);
 });
@@ -137,14 +136,14 @@ test('"Save and crop next" returns to the photo with the region below selected',
   const context = await openCrop();
   await dragDiagonal('crop', {x: 0.1, y: 0.1, w: 0.8, h: 0.4});
   await continueToAnswer();
-  typeText('Correct answer', 'First');
+  await typeText('Correct answer', 'First');
 
-  await pressControl('Save and crop next');
+  await pressButton('Save and crop next');
   await waitForText('1 saved');
   expect(screen.getByRole('img', {name: /1 question saved from it/})).toBeOnTheScreen();
   await continueToAnswer();
-  typeText('Correct answer', 'Second');
-  await pressControl('Save');
+  await typeText('Correct answer', 'Second');
+  await pressButton('Save');
 
   await waitForText('2 questions saved');
   expect(await loadSavedQuestions(context)).toMatchObject([{imageHeight: 96}, {imageHeight: 96}]);
@@ -153,10 +152,10 @@ test('"Save and crop next" returns to the photo with the region below selected',
 test('a rotated photo is saved rotated', async () => {
   const context = await openCrop();
 
-  await pressControl('Rotate');
+  await pressButton('Rotate');
   await continueToAnswer();
-  typeText('Correct answer', '42');
-  await pressControl('Save');
+  await typeText('Correct answer', '42');
+  await pressButton('Save');
 
   await waitForText('0 correct');
   expect(await loadSavedQuestions(context)).toMatchObject([{imageWidth: 240, imageHeight: 320}]);
@@ -166,8 +165,8 @@ test('the notification permission is requested after the first save', async () =
   const context = await openAnswer();
   expect(context.device.notificationPermission).toBe('undetermined');
 
-  typeText('Correct answer', '42');
-  await pressControl('Save');
+  await typeText('Correct answer', '42');
+  await pressButton('Save');
 
   await waitForText('0 correct');
   expect(context.device.notificationPermission).toBe('granted');

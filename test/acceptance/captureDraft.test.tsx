@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import type {SkImage} from '@shopify/react-native-skia';
 import {BackHandler} from 'react-native';
 
@@ -11,10 +11,9 @@ import {
   loadSavedQuestions,
   openAnswer,
   openCrop,
-  pressControl,
-  typeText,
   waitForText,
 } from '../support/captureFlow';
+import {pressButton, pressButtonsAtOnce, typeText} from '../support/userActions';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -23,16 +22,16 @@ async function openAnswerBeforeMask() {
   const context = await openCrop();
   const finishModel = blockMethod(context.inferenceRuntime, 'runCleanUpModel');
   await continueToAnswer();
-  typeText('Correct answer', '42');
+  await typeText('Correct answer', '42');
   return {context, finishModel};
 }
 
 test('going back to change the crop keeps the answer', async () => {
   await openAnswer();
-  typeText('Correct answer', 'Osmosis');
+  await typeText('Correct answer', 'Osmosis');
 
-  await pressControl('Back');
-  await pressControl('Back');
+  await pressButton('Back');
+  await pressButton('Back');
   await dragDiagonal('crop', {x: 0.1, y: 0.1, w: 0.8, h: 0.4});
   await continueToAnswer();
 
@@ -42,8 +41,8 @@ test('going back to change the crop keeps the answer', async () => {
 test('"Keep editing" stays in the flow', async () => {
   await openCrop();
 
-  await pressControl('Close');
-  await pressControl('Keep editing');
+  await pressButton('Close');
+  await pressButton('Keep editing');
 
   expect(await screen.findByRole('button', {name: 'Confirm'})).toBeOnTheScreen();
 });
@@ -61,11 +60,11 @@ test('the system back button asks before discarding the photo', async () => {
 
 test('closing straight after a save does not ask', async () => {
   await openAnswer();
-  typeText('Correct answer', '42');
-  await pressControl('Save and crop next');
+  await typeText('Correct answer', '42');
+  await pressButton('Save and crop next');
   await waitForText('1 saved');
 
-  await pressControl('Close');
+  await pressButton('Close');
 
   expect(await screen.findByText('0 correct')).toBeOnTheScreen();
 });
@@ -73,7 +72,7 @@ test('closing straight after a save does not ask', async () => {
 test('Save waits for the mask', async () => {
   const {context, finishModel} = await openAnswerBeforeMask();
 
-  await pressControl('Save');
+  await pressButton('Save');
   expect(await loadSavedQuestions(context)).toEqual([]);
   await finishModel();
 
@@ -86,8 +85,8 @@ test('a question is saved without a mask when the model fails', async () => {
   context.device.failsInference = true;
   await continueToAnswer();
 
-  typeText('Correct answer', '42');
-  await pressControl('Save');
+  await typeText('Correct answer', '42');
+  await pressButton('Save');
 
   await waitForText('0 correct');
   expect(await loadSavedQuestions(context)).toMatchObject([{maskUri: null}]);
@@ -95,12 +94,9 @@ test('a question is saved without a mask when the model fails', async () => {
 
 test('repeated taps on both save buttons store one question', async () => {
   const context = await openAnswer();
-  typeText('Correct answer', '42');
+  await typeText('Correct answer', '42');
 
-  const buttons = ['Save', 'Save', 'Save and crop next'].map(name =>
-    screen.getByRole('button', {name}),
-  );
-  await act(async () => buttons.forEach(button => fireEvent.press(button)));
+  await pressButtonsAtOnce('Save', 'Save', 'Save and crop next');
 
   await waitForText('0 correct');
   expect(await loadSavedQuestions(context)).toHaveLength(1);
@@ -109,9 +105,9 @@ test('repeated taps on both save buttons store one question', async () => {
 
 test('going back during a save is ignored', async () => {
   const {finishModel} = await openAnswerBeforeMask();
-  await pressControl('Save');
+  await pressButton('Save');
 
-  await pressControl('Back');
+  await pressButton('Back');
 
   expect(screen.getByLabelText('Correct answer')).toBeOnTheScreen();
   await finishModel();
@@ -120,14 +116,14 @@ test('going back during a save is ignored', async () => {
 
 test('a full disk is explained, and the same draft can be saved afterwards', async () => {
   const context = await openAnswer();
-  typeText('Correct answer', '42');
+  await typeText('Correct answer', '42');
   context.device.isDiskFull = true;
 
-  await pressControl('Save');
+  await pressButton('Save');
   await waitForText(/storage is full/);
   context.device.isDiskFull = false;
-  await pressControl('OK');
-  await pressControl('Save');
+  await pressButton('OK');
+  await pressButton('Save');
 
   await waitForText('0 correct');
   expect(await loadSavedQuestions(context)).toMatchObject([{shortAnswer: '42'}]);
@@ -139,8 +135,8 @@ test('finishing disposes the photo and the analysis', async () => {
   const disposePhoto = jest.spyOn(decodeImage.mock.results[0]!.value as SkImage, 'dispose');
   const disposeJob = jest.spyOn(useCaptureStore.getState().question!.job, 'dispose');
 
-  typeText('Correct answer', '42');
-  await pressControl('Save');
+  await typeText('Correct answer', '42');
+  await pressButton('Save');
 
   await waitForText('0 correct');
   await waitFor(() => expect(disposePhoto).toHaveBeenCalledTimes(1));

@@ -8,15 +8,13 @@ import {
   drawOptionBoxes,
   loadSavedQuestions,
   openAnswer,
-  openMidterm,
-  pressControl,
-  typeText,
   waitForLabels,
   waitForText,
 } from '../support/captureFlow';
 import {createTestContext} from '../support/createTestContext';
 import {createTestPhoto} from '../support/createTestPhoto';
 import {addNote, addQuestion, buildChoiceAnswer} from '../support/libraryBuilders';
+import {openMidterm, pressButton, pressControl, typeText} from '../support/userActions';
 
 const PROGRESS = {correctCount: 5, wrongCount: 3};
 const ERASED_AREA = {tool: 'eraseArea', rect: {x: 0, y: 0.8, w: 0.2, h: 0.2}} as const;
@@ -42,7 +40,7 @@ async function openQuestion(answer: string | QuestionAnswer = 'Osmosis') {
     },
   });
   await openMidterm(context);
-  await pressControl(/^Question 1,/);
+  await pressButton(/^Question 1,/);
   const [question] = await loadSavedQuestions(context);
   return {context, question: question!};
 }
@@ -50,10 +48,10 @@ async function openQuestion(answer: string | QuestionAnswer = 'Osmosis') {
 test('changing the type keeps the progress', async () => {
   const {context} = await openQuestion(buildChoiceAnswer(['Yes', 'No']));
 
-  await pressControl('Edit answer');
-  await pressControl('Short answer', 'radio');
-  typeText('Correct answer', 'Maybe');
-  await pressControl('Save');
+  await pressButton('Edit answer');
+  await pressControl('radio', 'Short answer');
+  await typeText('Correct answer', 'Maybe');
+  await pressButton('Save');
 
   await waitForText('Answer saved');
   expect(await loadSavedQuestions(context)).toMatchObject([
@@ -63,12 +61,12 @@ test('changing the type keeps the progress', async () => {
 
 test('leaving an edited answer asks, and discarding keeps the saved one', async () => {
   const {context} = await openQuestion();
-  await pressControl('Edit answer');
+  await pressButton('Edit answer');
   await waitForText('Short answer');
-  typeText('Correct answer', 'Diffusion');
+  await typeText('Correct answer', 'Diffusion');
 
-  await pressControl('Close');
-  await pressControl('Discard');
+  await pressButton('Close');
+  await pressButton('Discard');
 
   await waitForText('Clean again');
   expect(await loadSavedQuestions(context)).toMatchObject([{shortAnswer: 'Osmosis'}]);
@@ -78,9 +76,9 @@ test('cleaning again adds to the saved edits and keeps the original and the prog
   const {context, question} = await openQuestion();
   const originalBase64 = await readStoredImage(context, question.originalUri);
 
-  await pressControl('Clean again');
+  await pressButton('Clean again');
   await dragDiagonal('clean', {x: 0.1, y: 0.2, w: 0.3, h: 0});
-  await pressControl('Save');
+  await pressButton('Save');
 
   await waitForText('Image saved');
   const [edited] = await loadSavedQuestions(context);
@@ -93,13 +91,13 @@ test('cleaning again adds to the saved edits and keeps the original and the prog
 
 test('cleaning again uses the saved mask instead of the model', async () => {
   const context = await openAnswer();
-  typeText('Correct answer', '42');
-  await pressControl('Save');
-  await pressControl(/^Question 1,/);
+  await typeText('Correct answer', '42');
+  await pressButton('Save');
+  await pressButton(/^Question 1,/);
   const runCleanUpModel = jest.spyOn(context.inferenceRuntime, 'runCleanUpModel');
 
-  await pressControl('Clean again');
-  await pressControl('Save');
+  await pressButton('Clean again');
+  await pressButton('Save');
 
   await waitForText('Image saved');
   expect(runCleanUpModel).not.toHaveBeenCalled();
@@ -109,7 +107,7 @@ test('a missing original is explained', async () => {
   const {context, question} = await openQuestion();
   await context.fileStorage.deletePath(`/data/${question.originalUri}`);
 
-  await pressControl('Clean again');
+  await pressButton('Clean again');
 
   expect(await screen.findByText(/image is missing. Go back/)).toBeOnTheScreen();
 });
@@ -117,11 +115,11 @@ test('a missing original is explained', async () => {
 test('a cancelled replacement keeps the image', async () => {
   const {context, question} = await openQuestion();
   context.script.filesToPick.push(createTestPhoto());
-  await pressControl('Replace image');
-  await pressControl('Gallery');
+  await pressButton('Replace image');
+  await pressButton('Gallery');
 
-  await pressControl('Close');
-  await pressControl('Discard');
+  await pressButton('Close');
+  await pressButton('Discard');
 
   await waitForText('Clean again');
   expect(await loadSavedQuestions(context)).toMatchObject([{imageUri: question.imageUri}]);
@@ -130,15 +128,15 @@ test('a cancelled replacement keeps the image', async () => {
 test('a replacement needs its option boxes again, and keeps the labels and the progress', async () => {
   const {context} = await openQuestion(buildChoiceAnswer(['Yes', 'No'], 1));
   context.script.filesToPick.push(createTestPhoto({width: 400, height: 300}));
-  await pressControl('Replace image');
-  await pressControl('Gallery');
+  await pressButton('Replace image');
+  await pressButton('Gallery');
   await continueToAnswer();
 
-  await pressControl('Save');
+  await pressButton('Save');
   expect(screen.getByRole('alert')).toHaveTextContent('Drag a box around option 1 on the image.');
   await drawOptionBoxes(2);
   await waitForLabels(['Yes', 'No']);
-  await pressControl('Save');
+  await pressButton('Save');
 
   await waitForText('Image replaced');
   expect(await loadSavedQuestions(context)).toMatchObject([

@@ -4,7 +4,7 @@ import {openOverlay} from '../../src/stores/overlayStore';
 import {createTestContext} from '../support/createTestContext';
 import {addSubject} from '../support/libraryBuilders';
 import {renderApp} from '../support/renderApp';
-import {pressButton} from '../support/studyActions';
+import {pressButton} from '../support/userActions';
 
 function FailingOverlay(): never {
   throw new Error('Render failure');

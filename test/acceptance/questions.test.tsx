@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Image} from 'react-native';
 
 import {MASTERY_DIVIDER_MESSAGE} from '../../src/domain/mastery';
@@ -9,7 +9,7 @@ import {createTestContext, type TestContext} from '../support/createTestContext'
 import {addNote, addQuestion, addSubject, buildChoiceAnswer} from '../support/libraryBuilders';
 import {renderApp, restartApp} from '../support/renderApp';
 import {countRows} from '../support/storageState';
-import {pressButton} from '../support/studyActions';
+import {openMidterm, pressButton, pressControl, typeText} from '../support/userActions';
 
 let context: TestContext;
 /** In study order, with 0, 5 and 7 correct answers. */
@@ -29,9 +29,7 @@ beforeEach(async () => {
 });
 
 async function openNote() {
-  await renderApp(context);
-  await pressButton(/^Biology/);
-  await pressButton(/^Midterm/);
+  await openMidterm(context);
   await screen.findByRole('radio', {name: 'All 3'});
 }
 
@@ -74,7 +72,7 @@ describe('Note Detail', () => {
 
   test('filters the questions to review', async () => {
     await openNote();
-    fireEvent.press(screen.getByRole('radio', {name: 'To review 2'}));
+    await pressControl('radio', 'To review 2');
     await waitForList(['0 correct', '5 correct']);
   });
 
@@ -92,7 +90,7 @@ describe('Note Detail', () => {
   test('a bulk delete spares selected questions that the filter hides', async () => {
     await openNote();
     await selectQuestions(1, 3);
-    fireEvent.press(screen.getByRole('radio', {name: 'Mastered 1'}));
+    await pressControl('radio', 'Mastered 1');
     await pressButton('Delete');
     await pressButton('Show all');
     await waitForList(['0 correct', '5 correct']);
@@ -115,7 +113,7 @@ describe('Note Detail', () => {
     await selectQuestions(1);
     await pressButton('Move');
     await pressButton('New note in Biology');
-    fireEvent.changeText(await screen.findByLabelText('Title'), 'Retake');
+    await typeText('Title', 'Retake');
     await pressButton('Save');
     expect(await screen.findByText('1 question moved to Retake')).toBeOnTheScreen();
   });
@@ -150,9 +148,7 @@ describe('Undo', () => {
     await deleteFirstQuestion();
     context.clock.advanceTime(5000);
 
-    await waitFor(() => expect(screen.queryByText('Question deleted')).toBeNull(), {
-      timeout: 20_000,
-    });
+    await waitFor(() => expect(screen.queryByText('Question deleted')).toBeNull());
     await act(async () => {});
     expect(await countRows(context, 'questions')).toBe(2);
   });
@@ -200,8 +196,8 @@ describe('Question Detail', () => {
 describe('Search', () => {
   async function searchFor(query: string) {
     await renderApp(context);
-    await userEvent.press(await screen.findByRole('button', {name: 'Search'}));
-    await userEvent.paste(await screen.findByRole('searchbox'), query);
+    await pressButton('Search');
+    await typeText('Search', query);
   }
 
   test('finds a question by the text recognized in its image', async () => {

@@ -1,14 +1,15 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import type {DeviceState} from '../../dev/fakes/DeviceState';
 import {selectReminderState} from '../../src/database/reminderStateRepository';
 import {createArchiveBytes} from '../support/backupBuilders';
-import {openAnswer, typeText} from '../support/captureFlow';
+import {openAnswer} from '../support/captureFlow';
 import {createTestContext, type TestContext} from '../support/createTestContext';
 import {addNote, addQuestion} from '../support/libraryBuilders';
 import {renderApp, restartApp} from '../support/renderApp';
-import {openStudy, pressButton, submitAnswer} from '../support/studyActions';
+import {openStudy, submitAnswer} from '../support/studyActions';
 import {setCompletionCount} from '../support/studyBuilders';
+import {openSettings, pressButton, pressControl, typeText} from '../support/userActions';
 
 // The test clock reads 10:00 on 14 January 2026.
 async function createLibrary(correctCounts: number[], device?: Partial<DeviceState>) {
@@ -24,11 +25,6 @@ function waitForReminders(context: TestContext, expectedReminders: object[]) {
   return waitFor(() =>
     expect(context.reminderScheduler.getPendingReminders()).toMatchObject(expectedReminders),
   );
-}
-
-async function openSettings(context: TestContext) {
-  await renderApp(context);
-  await pressButton('Settings');
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -111,7 +107,7 @@ describe('Settings', () => {
     await openSettings(context);
     await screen.findByText('Next: today at 16:30');
 
-    fireEvent.press(screen.getByRole('switch', {name: 'Study reminder'}));
+    await pressControl('switch', 'Study reminder');
 
     await screen.findByText('Off');
     expect(context.reminderScheduler.getPendingReminders()).toEqual([]);
@@ -159,7 +155,7 @@ describe('a tap on the reminder', () => {
 
   test('keeps an unsaved capture draft beneath Study', async () => {
     const context = await openAnswer();
-    typeText('Correct answer', 'Osmosis');
+    await typeText('Correct answer', 'Osmosis');
 
     await act(async () => context.reminderScheduler.pressReminder());
     await pressButton('Go back');

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {strToU8} from 'fflate';
 
 import {loadSettings} from '../../src/services/settings';
@@ -7,17 +7,7 @@ import {COLORS} from '../../src/theme/tokens';
 import {createArchiveBytes, createLibraryContext} from '../support/backupBuilders';
 import {createTestContext, type TestContext} from '../support/createTestContext';
 import {addSubject} from '../support/libraryBuilders';
-import {renderApp} from '../support/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
-
-async function openSettings(context: TestContext) {
-  await renderApp(context);
-  await pressButton('Settings');
-  return context;
-}
+import {openSettings, pressButton, pressControl} from '../support/userActions';
 
 async function pickBackup(context: TestContext) {
   context.script.filesToPick.push(await createArchiveBytes(await createLibraryContext()));
@@ -35,7 +25,7 @@ test('choosing the dark appearance applies it at once', async () => {
   await openSettings(await createTestContext());
 
   await pressButton(/^Appearance/);
-  fireEvent.press(await screen.findByRole('radio', {name: /Dark/}));
+  await pressControl('radio', /Dark/);
 
   await waitFor(() => expect(screen.getByText('Settings')).toHaveStyle({color: COLORS.dark.text}));
 });
@@ -44,7 +34,7 @@ test('the chosen recognition script is stored', async () => {
   const context = await openSettings(await createTestContext());
 
   await pressButton(/^Text recognition/);
-  fireEvent.press(await screen.findByRole('radio', {name: /Korean/}));
+  await pressControl('radio', /Korean/);
 
   await screen.findByRole('button', {name: 'Text recognition, Korean and English'});
   expect((await loadSettings(context)).recognitionScript).toBe('korean');

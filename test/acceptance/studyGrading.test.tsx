@@ -1,11 +1,12 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {listQuestionAttempts} from '../../src/services/attempts';
 import {loadQuestion} from '../../src/services/questions';
 import {createTestContext} from '../support/createTestContext';
 import {addNote, addQuestion, buildChoiceAnswer} from '../support/libraryBuilders';
 import {restartApp} from '../support/renderApp';
-import {openStudy, pressButton, submitAnswer} from '../support/studyActions';
+import {openStudy, submitAnswer} from '../support/studyActions';
+import {pressButton, pressButtonsAtOnce, typeText} from '../support/userActions';
 
 const CHOICE_ANSWER = buildChoiceAnswer(['Ribosome', 'Mitochondrion', ''], 1);
 
@@ -74,14 +75,14 @@ describe('a short answer', () => {
     await studyQuestion({answer: '연락처'});
     const field = await screen.findByLabelText('Your answer');
     fireEvent.changeText(field, '연락');
-    fireEvent(field, 'submitEditing', {nativeEvent: {text: '연락처'}});
+    await act(async () => fireEvent(field, 'submitEditing', {nativeEvent: {text: '연락처'}}));
 
     expect(await screen.findByText('Correct')).toBeOnTheScreen();
   });
 
   test('that was typed but not checked is shown beside the revealed answer', async () => {
     await studyQuestion();
-    fireEvent.changeText(await screen.findByLabelText('Your answer'), 'The powerhouse');
+    await typeText('Your answer', 'The powerhouse');
     await pressButton('Show answer');
 
     expect(await screen.findByText('The powerhouse')).toBeOnTheScreen();
@@ -93,9 +94,8 @@ describe('a short answer', () => {
   ])('self-graded with a double tap on "%s" stores one attempt', async (name, correct) => {
     const {getAttempts} = await studyQuestion();
     await pressButton('Show answer');
-    const button = await screen.findByRole('button', {name});
-    fireEvent.press(button);
-    fireEvent.press(button);
+
+    await pressButtonsAtOnce(name, name);
 
     await screen.findByRole('button', {name: 'Next'});
     expect(await getAttempts()).toMatchObject([{correct}]);

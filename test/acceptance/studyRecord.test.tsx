@@ -6,8 +6,8 @@ import {deleteNote} from '../../src/services/notes';
 import {createTestContext, type TestContext} from '../support/createTestContext';
 import {addNote, addQuestion} from '../support/libraryBuilders';
 import {renderApp} from '../support/renderApp';
-import {pressButton} from '../support/studyActions';
 import {addAttempts} from '../support/studyBuilders';
+import {pressButton} from '../support/userActions';
 
 const STUDIED_DAY_NAME = /: \d+ correct, \d+ missed$/;
 

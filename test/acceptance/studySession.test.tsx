@@ -5,7 +5,8 @@ import {listQuestionAttempts} from '../../src/services/attempts';
 import {createTestContext} from '../support/createTestContext';
 import {addNote, addQuestion} from '../support/libraryBuilders';
 import {renderApp} from '../support/renderApp';
-import {chooseStudyAction, openStudy, pressButton, submitAnswer} from '../support/studyActions';
+import {chooseStudyAction, openStudy, submitAnswer} from '../support/studyActions';
+import {pressButton} from '../support/userActions';
 
 async function studyQuestions(...seeds: Parameters<typeof addQuestion>[2][]) {
   const context = await createTestContext();

@@ -1,15 +1,11 @@
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {loadSubjects} from '../../src/services/subjects';
 import {createTestContext} from '../support/createTestContext';
 import {addNote, addQuestion, addSubject} from '../support/libraryBuilders';
 import {renderApp, restartApp} from '../support/renderApp';
 import {countQuestionData, countRows, NO_QUESTION_DATA} from '../support/storageState';
-import {pressButton} from '../support/studyActions';
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+import {pressButton, pressButtonsAtOnce, pressControl, typeText} from '../support/userActions';
 
 async function renderLibrary() {
   const context = await createTestContext();
@@ -54,23 +50,22 @@ describe('the subject form', () => {
 
   test('explains a blank name', async () => {
     await openForm('  ');
-    await userEvent.press(screen.getByRole('button', {name: 'Save'}));
+    await pressButton('Save');
     expect(await screen.findByText('Enter a name for the subject.')).toBeOnTheScreen();
   });
 
   test('stores one subject after a double tap on Save', async () => {
     const context = await openForm('Biology');
-    const saveButton = screen.getByRole('button', {name: 'Save'});
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
+
+    await pressButtonsAtOnce('Save', 'Save');
     await screen.findByRole('button', {name: /^Biology/});
     expect(await countRows(context, 'subjects')).toBe(1);
   });
 
   test('stores the chosen color and icon', async () => {
     const context = await openForm('Biology');
-    fireEvent.press(screen.getByRole('radio', {name: 'Teal'}));
-    fireEvent.press(screen.getByRole('radio', {name: 'Music'}));
+    await pressControl('radio', 'Teal');
+    await pressControl('radio', 'Music');
     await pressButton('Save');
     await screen.findByRole('button', {name: /^Biology/});
     expect(await loadSubjects(context)).toMatchObject([{colorKey: 'teal', iconKey: 'music'}]);
@@ -125,7 +120,7 @@ test('cancelling the confirmation deletes nothing', async () => {
   fireEvent(await screen.findByRole('button', {name: /^Biology/}), 'longPress');
   await pressButton('Delete subject');
   await pressButton('Cancel');
-  await act(async () => {});
+
   expect(await countRows(context, 'subjects')).toBe(2);
 });
 
@@ -155,7 +150,7 @@ test('the sort order of notes survives a restart', async () => {
   const context = await renderLibrary();
   await pressButton(/^Biology/);
   await pressButton('Sort notes: Recent');
-  fireEvent.press(await screen.findByRole('radio', {name: 'Most to review'}));
+  await pressControl('radio', 'Most to review');
   await screen.findByRole('button', {name: 'Sort notes: Most to review'});
 
   await restartApp(context);

@@ -1,19 +1,11 @@
-import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {createTestContext, type TestContext} from '../support/createTestContext';
 import {createTestPhoto} from '../support/createTestPhoto';
 import {addNote, addQuestion} from '../support/libraryBuilders';
-import {renderApp} from '../support/renderApp';
+import {openMidterm, pressButton, pressButtonsAtOnce, pressControl} from '../support/userActions';
 
 const FILE_NAME = 'Biology - Midterm workbook 2026-01-14.pdf';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
-
-async function pressCheckbox(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('checkbox', {name}));
-}
 
 /** Each question's answer names its correct count, as in "Answer at 3". */
 async function createLibrary(correctCounts: number[]) {
@@ -28,9 +20,8 @@ async function createLibrary(correctCounts: number[]) {
 }
 
 async function openBuilder(correctCounts = [7, 3, 0]) {
-  const context = await renderApp(await createLibrary(correctCounts));
-  await pressButton(/^Biology/);
-  await pressButton(/^Midterm/);
+  const context = await createLibrary(correctCounts);
+  await openMidterm(context);
   await pressButton('Make Workbook');
   await screen.findByText('Select all');
   return context;
@@ -70,7 +61,7 @@ describe('builder', () => {
   test('only questions that are both visible and checked print', async () => {
     const context = await openBuilder([7, 3, 0]);
 
-    await pressCheckbox('Question 1, 0 correct');
+    await pressControl('checkbox', 'Question 1, 0 correct');
     await pressButton('3 correct');
     await pressButton('Preview 1 question');
     await savePdf();
@@ -81,16 +72,16 @@ describe('builder', () => {
   test('Preview is disabled when nothing is selected', async () => {
     await openBuilder();
 
-    await pressCheckbox('Select all');
+    await pressControl('checkbox', 'Select all');
 
     expect(screen.getByRole('button', {name: 'Preview'})).toBeDisabled();
   });
 
   test('Select all checks the rest of a partial selection', async () => {
     await openBuilder();
-    await pressCheckbox(/^Question 1,/);
+    await pressControl('checkbox', /^Question 1,/);
 
-    await pressCheckbox('Select all');
+    await pressControl('checkbox', 'Select all');
 
     expect(screen.getByText('3 of 3 selected')).toBeOnTheScreen();
   });
@@ -107,7 +98,7 @@ describe('builder', () => {
   test('more working space takes more pages', async () => {
     await openBuilder([0, 1, 2, 3, 4]);
 
-    fireEvent.press(screen.getByRole('radio', {name: 'More'}));
+    await pressControl('radio', 'More');
     await pressButton(/^Preview/);
 
     expect(await screen.findByText('5 questions · 3 pages · A4')).toBeOnTheScreen();
@@ -183,9 +174,7 @@ describe('export', () => {
   test('a second tap during an export does nothing', async () => {
     const {shareService} = await openPreview();
 
-    const button = screen.getByRole('button', {name: 'Save PDF'});
-    fireEvent.press(button);
-    fireEvent.press(button);
+    await pressButtonsAtOnce('Save PDF', 'Save PDF');
     await screen.findByText('Saved to Downloads');
 
     expect(shareService.shares).toHaveLength(1);

@@ -9,10 +9,7 @@ import type {QuestionWithOptions} from '../../src/types/library';
 import {createTestContext, type TestContext} from './createTestContext';
 import {createTestPhoto} from './createTestPhoto';
 import {addNote} from './libraryBuilders';
-import {renderApp} from './renderApp';
-
-/** Image work runs on the CPU here, and the model in WebAssembly. */
-export const IMAGING_TIMEOUT = {timeout: 30_000};
+import {openMidterm, pressButton} from './userActions';
 
 const PHOTO_SIZE: Size = {width: 320, height: 240};
 const VIEWPORT_SIZE: Size = {width: 400, height: 400};
@@ -23,24 +20,8 @@ const EDITORS = {
   options: {name: 'Question with option boxes', gestureId: 'option-drag', padding: 12},
 };
 
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  const control = await screen.findByRole(role, {name, disabled: false}, IMAGING_TIMEOUT);
-  await act(async () => fireEvent.press(control));
-}
-
 export async function waitForText(text: string | RegExp): Promise<void> {
-  await screen.findByText(text, undefined, IMAGING_TIMEOUT);
-}
-
-export function typeText(label: string, text: string): void {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-/** Renders the app on `context`, and opens the note "Midterm" of the subject "Biology". */
-export async function openMidterm(context: TestContext): Promise<void> {
-  await renderApp(context);
-  await pressControl(/^Biology/);
-  await pressControl(/^Midterm/);
+  await screen.findByText(text);
 }
 
 /** Opens Source for an empty note. */
@@ -50,20 +31,20 @@ export async function openSource(
   const context = await createTestContext(device);
   await addNote(context);
   await openMidterm(context);
-  await pressControl('Add Question');
+  await pressButton('Add Question');
   return context;
 }
 
 export async function openCrop(photos = [createTestPhoto()]): Promise<TestContext> {
   const context = await openSource();
   context.script.filesToPick.push(...photos);
-  await pressControl('Gallery');
+  await pressButton('Gallery');
   return context;
 }
 
 export async function continueToAnswer(): Promise<void> {
-  await pressControl('Confirm');
-  await pressControl('Next');
+  await pressButton('Confirm');
+  await pressButton('Next');
   await waitForText('Multiple choice');
 }
 
@@ -80,7 +61,7 @@ export async function dragDiagonal(
   contentSize = PHOTO_SIZE,
 ): Promise<void> {
   const {name, gestureId, padding} = EDITORS[editor];
-  const viewport = await screen.findByRole('img', {name}, IMAGING_TIMEOUT);
+  const viewport = await screen.findByRole('img', {name});
   fireEvent(viewport, 'layout', {nativeEvent: {layout: VIEWPORT_SIZE}});
   await waitForAnimationFrames();
 
@@ -112,7 +93,7 @@ export async function waitForLabels(expected: string[]): Promise<void> {
     const fields = screen.getAllByLabelText(/^Option \d+ label$/);
     expect(fields.map(field => field.props.value)).toEqual(expected);
     expect(screen.queryByPlaceholderText('Reading…')).toBeNull();
-  }, IMAGING_TIMEOUT);
+  });
 }
 
 export async function loadSavedQuestions(context: TestContext): Promise<QuestionWithOptions[]> {

@@ -4,8 +4,9 @@ import {App} from '../../src/App';
 import {createTestContext, type TestContext} from './createTestContext';
 import {resetStores} from './storeRegistry';
 
-// The first render of a screen loads its modules, which outlasts the default of 1 s on a busy CPU.
-configure({asyncUtilTimeout: 15_000});
+// A screen's first render loads its modules, and image work runs on the CPU. Both outlast the
+// default of 1 s.
+configure({asyncUtilTimeout: 30_000});
 
 /**
  * Renders the whole app on the storage of `context`, or on empty storage. Seed data first: the app

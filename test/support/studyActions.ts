@@ -1,24 +1,18 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import type {TestContext} from './createTestContext';
-import {renderApp} from './renderApp';
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
+import {openMidterm, pressButton, typeText} from './userActions';
 
 /** Renders the app and opens Study from the note "Midterm" of "Biology". */
 export async function openStudy(context: TestContext): Promise<void> {
-  await renderApp(context);
-  await pressButton(/^Biology/);
-  await pressButton(/^Midterm/);
+  await openMidterm(context);
   await screen.findByRole('button', {name: /^Question 1,/});
   await pressButton('Study');
   await screen.findByRole('progressbar', {name: 'Study progress'});
 }
 
 export async function submitAnswer(answer: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('Your answer'), answer);
+  await typeText('Your answer', answer);
   await pressButton('Check');
 }
 

@@ -83,7 +83,7 @@ async function dragAcrossPage(...options: Parameters<typeof fireDrag>) {
   await waitForFrames();
 }
 
-async function press(role: string, name: string) {
+async function pressControl(role: string, name: string) {
   fireEvent.press(screen.getByRole(role, {name}));
   await waitForFrames();
 }
@@ -101,7 +101,7 @@ describe('drawing', () => {
   it('stores a box with Erase area', async () => {
     const editor = await renderEditor();
 
-    await press('radio', 'Erase area');
+    await pressControl('radio', 'Erase area');
     await dragAcrossPage();
 
     const rect = {x: 0.25, y: 0.25, w: 0.5, h: 0.5};
@@ -111,7 +111,7 @@ describe('drawing', () => {
   it('stores a restore stroke with Restore', async () => {
     const editor = await renderEditor();
 
-    await press('radio', 'Restore');
+    await pressControl('radio', 'Restore');
     await dragAcrossPage();
 
     expect(editor.edits.strokes).toMatchObject([{tool: 'restore'}]);
@@ -175,23 +175,23 @@ describe('history', () => {
     const editor = await renderEditor({strokes: [savedStroke]});
     await dragAcrossPage();
 
-    await press('button', 'Undo');
+    await pressControl('button', 'Undo');
 
     expect(editor.edits.strokes).toEqual([savedStroke]);
   });
 
   it('redoes an undone stroke', async () => {
     const editor = await renderEditor({strokes: [savedStroke]});
-    await press('button', 'Undo');
+    await pressControl('button', 'Undo');
 
-    await press('button', 'Redo');
+    await pressControl('button', 'Redo');
 
     expect(editor.edits.strokes).toEqual([savedStroke]);
   });
 
   it('clears the redo stack on a new stroke', async () => {
     await renderEditor({strokes: [savedStroke]});
-    await press('button', 'Undo');
+    await pressControl('button', 'Undo');
 
     await dragAcrossPage();
 
@@ -207,7 +207,7 @@ describe('controls', () => {
   ])('toggles the %s %s', async (role, name, expected) => {
     const editor = await renderEditor();
 
-    await press(role, name);
+    await pressControl(role, name);
 
     expect(editor.edits.settings).toEqual({...DEFAULT_CLEAN_UP_SETTINGS, ...expected});
   });
@@ -229,7 +229,7 @@ describe('controls', () => {
     await renderEditor();
     expect(screen.queryByRole('switch')).toBeNull();
 
-    await press('radio', 'Adjust');
+    await pressControl('radio', 'Adjust');
 
     expect(screen.getByRole('switch', {name: 'Clean background'})).toBeOnTheScreen();
     spy.mockRestore();
