@@ -15,9 +15,7 @@ const VARIANTS = {
   card: {background: 'card', foreground: 'text'},
   cardDanger: {background: 'card', foreground: 'error'},
   success: {background: 'success', foreground: 'card'},
-  successTonal: {background: 'successContainer', foreground: 'success'},
   danger: {background: 'error', foreground: 'card'},
-  dangerTonal: {background: 'errorContainer', foreground: 'error'},
 } satisfies Record<string, {background: ColorName | null; foreground: ColorName}>;
 
 export type ButtonVariant = keyof typeof VARIANTS;

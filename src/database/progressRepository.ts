@@ -36,11 +36,3 @@ export function selectMasteryCounts(executor: SqlExecutor): Promise<MasteryCount
     [MASTERY_CORRECT_COUNT],
   );
 }
-
-/** Returns whether a reset or a deletion can still be undone at `now`. */
-export async function hasOpenUndoEntry(executor: SqlExecutor, now: Timestamp): Promise<boolean> {
-  const rows = await executor.execute('SELECT 1 FROM undoEntries WHERE expiresAt > ? LIMIT 1', [
-    now,
-  ]);
-  return rows.length > 0;
-}

@@ -14,6 +14,14 @@ export function selectUndoBatches(executor: SqlExecutor): Promise<UndoBatch[]> {
   );
 }
 
+/** Returns whether a reset or a deletion can still be undone at `now`. */
+export async function hasOpenUndoEntry(executor: SqlExecutor, now: Timestamp): Promise<boolean> {
+  const rows = await executor.execute('SELECT 1 FROM undoEntries WHERE expiresAt > ? LIMIT 1', [
+    now,
+  ]);
+  return rows.length > 0;
+}
+
 /** Records the current counts of those `questionIds` that are not soft-deleted. */
 export async function insertUndoEntries(
   transaction: SqlExecutor,

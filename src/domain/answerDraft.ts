@@ -1,7 +1,7 @@
 import type {QuestionType} from '../types/entities';
 import type {NormalizedRect} from '../types/geometry';
 import type {QuestionAnswer, QuestionWithOptions} from '../types/library';
-import {getValidationMessage, MAX_OPTION_COUNT, questionAnswerSchema} from './textLimits';
+import {getValidationMessage, MAX_OPTION_COUNT, questionAnswerSchema} from './inputSchemas';
 
 export interface OptionDraft {
   /** Unique within the draft, and stable when other options are removed. */

@@ -8,7 +8,7 @@ import {
 } from '../database/noteRepository';
 import {selectImageUris} from '../database/questionRepository';
 import {selectSubject, selectSubjects} from '../database/subjectRepository';
-import {noteTitleSchema, parseInput} from '../domain/textLimits';
+import {noteTitleSchema, parseInput} from '../domain/inputSchemas';
 import {UserError} from '../domain/UserError';
 import type {SqlExecutor} from '../platform/Database';
 import type {Note, Subject} from '../types/entities';

@@ -1,6 +1,6 @@
 import {generateId} from '../database/generateId';
 import {insertQuestion, updateAnswer, updateImage} from '../database/questionRepository';
-import {parseInput, questionAnswerSchema} from '../domain/textLimits';
+import {parseInput, questionAnswerSchema} from '../domain/inputSchemas';
 import type {SqlExecutor} from '../platform/Database';
 import type {EncodedQuestionImage, QuestionAnswer, QuestionImageFields} from '../types/library';
 import {changeNote} from './notes';

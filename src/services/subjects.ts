@@ -8,7 +8,7 @@ import {
   updateSortIndexes,
   updateSubjectFields,
 } from '../database/subjectRepository';
-import {parseInput, subjectFieldsSchema} from '../domain/textLimits';
+import {parseInput, subjectFieldsSchema} from '../domain/inputSchemas';
 import type {SubjectFields, SubjectSummary} from '../types/library';
 import type {ServiceContext} from './ServiceContext';
 import {deleteStoredImages} from './storedImages';

@@ -1,7 +1,11 @@
 import {createStore, type StoreApi} from 'zustand';
 
-import {getAnswerError, listPendingRects, toQuestionAnswer} from '../domain/answerDraft';
-import type {AnswerDraft} from '../domain/answerDraft';
+import {
+  getAnswerError,
+  listPendingRects,
+  toQuestionAnswer,
+  type AnswerDraft,
+} from '../domain/answerDraft';
 import {UserError} from '../domain/UserError';
 import type {QuestionAnswer} from '../types/library';
 

@@ -1,18 +1,17 @@
 import {screen} from '@testing-library/react-native';
 
+import {blockMethod} from '../support/blockMethod';
 import {
-  blockMethod,
   continueToAnswer,
   dragDiagonal,
   drawOptionBoxes,
-  loadSavedQuestions,
   openAnswer,
   openCrop,
   openSource,
   waitForLabels,
-  waitForText,
 } from '../support/captureFlow';
 import {createTestPhoto} from '../support/createTestPhoto';
+import {loadSavedQuestions} from '../support/storageState';
 import {pressButton, pressControl, typeText} from '../support/userActions';
 
 const LABELS = ['A. Ribosome', 'B. Mitochondrion', 'C. Golgi apparatus', 'D. Lysosome'];
@@ -39,7 +38,7 @@ test('a photo that is cropped, erased and answered shows "0 correct"', async () 
   await typeText('Correct answer', 'Mitochondria');
   await pressButton('Save');
 
-  await waitForText('0 correct');
+  await screen.findByText('0 correct');
   expect(await loadSavedQuestions(context)).toMatchObject([
     {
       shortAnswer: 'Mitochondria',
@@ -73,7 +72,7 @@ test('options are saved with their labels, boxes and the correct one', async () 
   await pressControl('radio', 'Option 2 is correct');
   await pressButton('Save');
 
-  await waitForText('0 correct');
+  await screen.findByText('0 correct');
   const [question] = await loadSavedQuestions(context);
   expect(question?.options).toMatchObject([
     {label: 'Yes', isCorrect: false, rect: {y: expect.closeTo(0), h: expect.closeTo(0.4)}},
@@ -94,7 +93,7 @@ test('Save waits for labels that are still being recognized', async () => {
   await pressButton('Save');
   await finishRecognition();
 
-  await waitForText('0 correct');
+  await screen.findByText('0 correct');
   const [question] = await loadSavedQuestions(context);
   expect(question?.options.map(option => option.label)).toEqual(['Typed', 'Late']);
 });
@@ -116,7 +115,7 @@ test('an eleventh box is refused', async () => {
 
   await drawOptionBoxes(11);
 
-  await waitForText('A question can have up to 10 options.');
+  await screen.findByText('A question can have up to 10 options.');
   expect(screen.getAllByLabelText(/^Option \d+ label$/)).toHaveLength(10);
 });
 
@@ -139,13 +138,13 @@ test('"Save and crop next" returns to the photo with the region below selected',
   await typeText('Correct answer', 'First');
 
   await pressButton('Save and crop next');
-  await waitForText('1 saved');
+  await screen.findByText('1 saved');
   expect(screen.getByRole('img', {name: /1 question saved from it/})).toBeOnTheScreen();
   await continueToAnswer();
   await typeText('Correct answer', 'Second');
   await pressButton('Save');
 
-  await waitForText('2 questions saved');
+  await screen.findByText('2 questions saved');
   expect(await loadSavedQuestions(context)).toMatchObject([{imageHeight: 96}, {imageHeight: 96}]);
 });
 
@@ -157,7 +156,7 @@ test('a rotated photo is saved rotated', async () => {
   await typeText('Correct answer', '42');
   await pressButton('Save');
 
-  await waitForText('0 correct');
+  await screen.findByText('0 correct');
   expect(await loadSavedQuestions(context)).toMatchObject([{imageWidth: 240, imageHeight: 320}]);
 });
 
@@ -168,6 +167,6 @@ test('the notification permission is requested after the first save', async () =
   await typeText('Correct answer', '42');
   await pressButton('Save');
 
-  await waitForText('0 correct');
+  await screen.findByText('0 correct');
   expect(context.device.notificationPermission).toBe('granted');
 });

@@ -4,15 +4,9 @@ import {BackHandler} from 'react-native';
 
 import * as codec from '../../src/imaging/codec';
 import {useCaptureStore} from '../../src/stores/captureStore';
-import {
-  blockMethod,
-  continueToAnswer,
-  dragDiagonal,
-  loadSavedQuestions,
-  openAnswer,
-  openCrop,
-  waitForText,
-} from '../support/captureFlow';
+import {blockMethod} from '../support/blockMethod';
+import {continueToAnswer, dragDiagonal, openAnswer, openCrop} from '../support/captureFlow';
+import {loadSavedQuestions} from '../support/storageState';
 import {pressButton, pressButtonsAtOnce, typeText} from '../support/userActions';
 
 afterEach(() => jest.restoreAllMocks());
@@ -50,19 +44,19 @@ test('"Keep editing" stays in the flow', async () => {
 test('the system back button asks before discarding the photo', async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await openCrop();
-  await waitForText('Confirm');
+  await screen.findByText('Confirm');
 
   const [, pressBackButton] = addListener.mock.calls[0]!;
   await act(async () => pressBackButton({type: 'hardwareBackPress', timeStamp: 0}));
 
-  await waitForText('Discard this photo?');
+  await screen.findByText('Discard this photo?');
 });
 
 test('closing straight after a save does not ask', async () => {
   await openAnswer();
   await typeText('Correct answer', '42');
   await pressButton('Save and crop next');
-  await waitForText('1 saved');
+  await screen.findByText('1 saved');
 
   await pressButton('Close');
 
@@ -76,7 +70,7 @@ test('Save waits for the mask', async () => {
   expect(await loadSavedQuestions(context)).toEqual([]);
   await finishModel();
 
-  await waitForText('0 correct');
+  await screen.findByText('0 correct');
   expect(await loadSavedQuestions(context)).toMatchObject([{maskUri: expect.any(String)}]);
 });
 
@@ -88,7 +82,7 @@ test('a question is saved without a mask when the model fails', async () => {
   await typeText('Correct answer', '42');
   await pressButton('Save');
 
-  await waitForText('0 correct');
+  await screen.findByText('0 correct');
   expect(await loadSavedQuestions(context)).toMatchObject([{maskUri: null}]);
 });
 
@@ -98,7 +92,7 @@ test('repeated taps on both save buttons store one question', async () => {
 
   await pressButtonsAtOnce('Save', 'Save', 'Save and crop next');
 
-  await waitForText('0 correct');
+  await screen.findByText('0 correct');
   expect(await loadSavedQuestions(context)).toHaveLength(1);
   expect(context.fileStorage.listFilePaths('/data/images')).toHaveLength(4);
 });
@@ -111,7 +105,7 @@ test('going back during a save is ignored', async () => {
 
   expect(screen.getByLabelText('Correct answer')).toBeOnTheScreen();
   await finishModel();
-  await waitForText('0 correct');
+  await screen.findByText('0 correct');
 });
 
 test('a full disk is explained, and the same draft can be saved afterwards', async () => {
@@ -120,12 +114,12 @@ test('a full disk is explained, and the same draft can be saved afterwards', asy
   context.device.isDiskFull = true;
 
   await pressButton('Save');
-  await waitForText(/storage is full/);
+  await screen.findByText(/storage is full/);
   context.device.isDiskFull = false;
   await pressButton('OK');
   await pressButton('Save');
 
-  await waitForText('0 correct');
+  await screen.findByText('0 correct');
   expect(await loadSavedQuestions(context)).toMatchObject([{shortAnswer: '42'}]);
 });
 
@@ -138,7 +132,7 @@ test('finishing disposes the photo and the analysis', async () => {
   await typeText('Correct answer', '42');
   await pressButton('Save');
 
-  await waitForText('0 correct');
+  await screen.findByText('0 correct');
   await waitFor(() => expect(disposePhoto).toHaveBeenCalledTimes(1));
   expect(disposeJob).toHaveBeenCalledTimes(1);
 });

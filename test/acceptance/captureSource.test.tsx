@@ -1,7 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
-import {continueToAnswer, openCrop, openSource, waitForText} from '../support/captureFlow';
+import {continueToAnswer, openCrop, openSource} from '../support/captureFlow';
 import {createTestPhoto} from '../support/createTestPhoto';
 import {pressButton, typeText} from '../support/userActions';
 
@@ -11,7 +11,7 @@ test('a refused camera prompt explains why and opens the system settings', async
   const context = await openSource({permissionPromptResponse: 'denied'});
 
   await pressButton('Camera');
-  await waitForText('Camera access is off');
+  await screen.findByText('Camera access is off');
   await pressButton('Open settings');
 
   expect(context.permissions.openedSettingsPages).toEqual(['application']);
@@ -19,7 +19,7 @@ test('a refused camera prompt explains why and opens the system settings', async
 
 test('the camera is offered again on returning with the permission granted', async () => {
   const context = await openSource({cameraPermission: 'denied'});
-  await waitForText('Camera access is off');
+  await screen.findByText('Camera access is off');
 
   context.device.cameraPermission = 'granted';
   const [, notifyListener] = jest.mocked(AppState.addEventListener).mock.lastCall!;
@@ -33,7 +33,7 @@ test('a device without a camera is offered the gallery', async () => {
 
   await pressButton('Camera');
 
-  await waitForText('No camera available');
+  await screen.findByText('No camera available');
   expect(screen.getByRole('button', {name: 'Gallery'})).toBeOnTheScreen();
 });
 
@@ -52,7 +52,7 @@ test('saving moves on to the next picked photo', async () => {
   await typeText('Correct answer', '42');
   await pressButton('Save, next photo');
 
-  await waitForText('Photo 2 of 2 · 1 saved');
+  await screen.findByText('Photo 2 of 2 · 1 saved');
 });
 
 test('saving can stay on a photo while others wait', async () => {
@@ -62,7 +62,7 @@ test('saving can stay on a photo while others wait', async () => {
   await typeText('Correct answer', '42');
   await pressButton('Save, same photo');
 
-  await waitForText('Photo 1 of 2 · 1 saved');
+  await screen.findByText('Photo 1 of 2 · 1 saved');
 });
 
 test('a photo can be skipped', async () => {
@@ -70,12 +70,12 @@ test('a photo can be skipped', async () => {
 
   await pressButton('Skip photo');
 
-  await waitForText('Photo 2 of 2');
+  await screen.findByText('Photo 2 of 2');
 });
 
 test('a damaged file is explained, and the photos after it remain', async () => {
   await openCrop([DAMAGED_FILE, createTestPhoto()]);
-  await waitForText(/damaged or isn’t an image/);
+  await screen.findByText(/damaged or isn’t an image/);
 
   await pressButton('Next photo');
 
@@ -87,7 +87,7 @@ test('another photo is taken without leaving the flow', async () => {
   await continueToAnswer();
   await typeText('Correct answer', '42');
   await pressButton('Save and crop next');
-  await waitForText('1 saved');
+  await screen.findByText('1 saved');
 
   context.script.filesToPick.push(createTestPhoto());
   await pressButton('New photo');
@@ -98,10 +98,10 @@ test('another photo is taken without leaving the flow', async () => {
 
 test('leaving deletes the picked files, opened or not', async () => {
   const context = await openCrop([createTestPhoto(), createTestPhoto(), createTestPhoto()]);
-  await waitForText('Photo 1 of 3');
+  await screen.findByText('Photo 1 of 3');
 
   await pressButton('Close');
-  await waitForText('Discard 3 photos?');
+  await screen.findByText('Discard 3 photos?');
   await pressButton('Discard');
 
   await waitFor(() => expect(context.fileStorage.listFilePaths('/cache')).toEqual([]));

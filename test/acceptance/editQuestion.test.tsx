@@ -6,14 +6,13 @@ import {
   continueToAnswer,
   dragDiagonal,
   drawOptionBoxes,
-  loadSavedQuestions,
   openAnswer,
   waitForLabels,
-  waitForText,
 } from '../support/captureFlow';
 import {createTestContext} from '../support/createTestContext';
 import {createTestPhoto} from '../support/createTestPhoto';
 import {addNote, addQuestion, buildChoiceAnswer} from '../support/libraryBuilders';
+import {loadSavedQuestions} from '../support/storageState';
 import {openMidterm, pressButton, pressControl, typeText} from '../support/userActions';
 
 const PROGRESS = {correctCount: 5, wrongCount: 3};
@@ -53,7 +52,7 @@ test('changing the type keeps the progress', async () => {
   await typeText('Correct answer', 'Maybe');
   await pressButton('Save');
 
-  await waitForText('Answer saved');
+  await screen.findByText('Answer saved');
   expect(await loadSavedQuestions(context)).toMatchObject([
     {...PROGRESS, type: 'short', shortAnswer: 'Maybe', options: []},
   ]);
@@ -62,13 +61,13 @@ test('changing the type keeps the progress', async () => {
 test('leaving an edited answer asks, and discarding keeps the saved one', async () => {
   const {context} = await openQuestion();
   await pressButton('Edit answer');
-  await waitForText('Short answer');
+  await screen.findByText('Short answer');
   await typeText('Correct answer', 'Diffusion');
 
   await pressButton('Close');
   await pressButton('Discard');
 
-  await waitForText('Clean again');
+  await screen.findByText('Clean again');
   expect(await loadSavedQuestions(context)).toMatchObject([{shortAnswer: 'Osmosis'}]);
 });
 
@@ -80,7 +79,7 @@ test('cleaning again adds to the saved edits and keeps the original and the prog
   await dragDiagonal('clean', {x: 0.1, y: 0.2, w: 0.3, h: 0});
   await pressButton('Save');
 
-  await waitForText('Image saved');
+  await screen.findByText('Image saved');
   const [edited] = await loadSavedQuestions(context);
   expect(edited).toMatchObject({
     ...PROGRESS,
@@ -99,7 +98,7 @@ test('cleaning again uses the saved mask instead of the model', async () => {
   await pressButton('Clean again');
   await pressButton('Save');
 
-  await waitForText('Image saved');
+  await screen.findByText('Image saved');
   expect(runCleanUpModel).not.toHaveBeenCalled();
 });
 
@@ -121,24 +120,35 @@ test('a cancelled replacement keeps the image', async () => {
   await pressButton('Close');
   await pressButton('Discard');
 
-  await waitForText('Clean again');
+  await screen.findByText('Clean again');
   expect(await loadSavedQuestions(context)).toMatchObject([{imageUri: question.imageUri}]);
 });
 
-test('a replacement needs its option boxes again, and keeps the labels and the progress', async () => {
+async function replaceChoiceImage() {
   const {context} = await openQuestion(buildChoiceAnswer(['Yes', 'No'], 1));
   context.script.filesToPick.push(createTestPhoto({width: 400, height: 300}));
   await pressButton('Replace image');
   await pressButton('Gallery');
   await continueToAnswer();
+  return context;
+}
+
+test('a replacement cannot be saved until its option boxes are placed again', async () => {
+  await replaceChoiceImage();
 
   await pressButton('Save');
+
   expect(screen.getByRole('alert')).toHaveTextContent('Drag a box around option 1 on the image.');
+});
+
+test('a replacement keeps the labels, the correct option and the progress', async () => {
+  const context = await replaceChoiceImage();
+
   await drawOptionBoxes(2);
   await waitForLabels(['Yes', 'No']);
   await pressButton('Save');
 
-  await waitForText('Image replaced');
+  await screen.findByText('Image replaced');
   expect(await loadSavedQuestions(context)).toMatchObject([
     {
       ...PROGRESS,

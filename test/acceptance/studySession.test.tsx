@@ -1,7 +1,10 @@
 import {screen} from '@testing-library/react-native';
+import {Image} from 'expo-image';
 
 import {MASTERY_DIVIDER_MESSAGE} from '../../src/domain/mastery';
 import {listQuestionAttempts} from '../../src/services/attempts';
+import {requireQuestion} from '../../src/services/questions';
+import {getStoredImageUri} from '../../src/services/storedImages';
 import {createTestContext} from '../support/createTestContext';
 import {addNote, addQuestion} from '../support/libraryBuilders';
 import {renderApp} from '../support/renderApp';
@@ -69,6 +72,17 @@ test('the end screen leads back to the note', async () => {
 
   expect(await screen.findByRole('button', {name: 'Add Question'})).toBeOnTheScreen();
   expect(screen.getByText('1 correct')).toBeOnTheScreen();
+});
+
+test('the image of the next question is loaded ahead', async () => {
+  const {context, questionIds} = await studyQuestions({correctCount: 1}, {correctCount: 3});
+  const {imageUri} = await requireQuestion(context.database, questionIds[1]!);
+
+  await screen.findByLabelText('Question 1 of 2');
+
+  expect(screen.UNSAFE_getAllByType(Image).map(image => image.props.source.uri)).toContain(
+    getStoredImageUri(context, imageUri),
+  );
 });
 
 test('Skip moves on without an attempt', async () => {

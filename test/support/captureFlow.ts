@@ -3,9 +3,7 @@ import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
 import {getFittedFrame, toViewportPoint} from '../../src/components/zoom/zoomGeometry';
-import {loadQuestions, loadScopeQuestions} from '../../src/services/questions';
 import type {NormalizedRect, Size} from '../../src/types/geometry';
-import type {QuestionWithOptions} from '../../src/types/library';
 import {createTestContext, type TestContext} from './createTestContext';
 import {createTestPhoto} from './createTestPhoto';
 import {addNote} from './libraryBuilders';
@@ -19,10 +17,6 @@ const EDITORS = {
   clean: {name: 'Cleaned question', gestureId: 'clean-up-stroke', padding: 16},
   options: {name: 'Question with option boxes', gestureId: 'option-drag', padding: 12},
 };
-
-export async function waitForText(text: string | RegExp): Promise<void> {
-  await screen.findByText(text);
-}
 
 /** Opens Source for an empty note. */
 export async function openSource(
@@ -45,7 +39,7 @@ export async function openCrop(photos = [createTestPhoto()]): Promise<TestContex
 export async function continueToAnswer(): Promise<void> {
   await pressButton('Confirm');
   await pressButton('Next');
-  await waitForText('Multiple choice');
+  await screen.findByText('Multiple choice');
 }
 
 export async function openAnswer(): Promise<TestContext> {
@@ -94,24 +88,4 @@ export async function waitForLabels(expected: string[]): Promise<void> {
     expect(fields.map(field => field.props.value)).toEqual(expected);
     expect(screen.queryByPlaceholderText('Reading…')).toBeNull();
   });
-}
-
-export async function loadSavedQuestions(context: TestContext): Promise<QuestionWithOptions[]> {
-  const summaries = await loadScopeQuestions(context, {kind: 'all'});
-  return loadQuestions(
-    context,
-    summaries.map(summary => summary.id),
-  );
-}
-
-/** Delays every later call of the async method `name` until the returned function is called. */
-export function blockMethod<Name extends string>(
-  target: Record<Name, (...parameters: never[]) => Promise<unknown>>,
-  name: Name,
-): () => Promise<void> {
-  const original = target[name];
-  let unblock: () => void;
-  const barrier = new Promise<void>(resolve => (unblock = resolve));
-  target[name] = (...parameters) => barrier.then(() => original(...parameters));
-  return () => act(async () => unblock());
 }

@@ -1,5 +1,14 @@
-import {BlendMode, BlurStyle, PaintStyle, Skia, StrokeCap} from '@shopify/react-native-skia';
-import type {SkCanvas, SkImage, SkPaint, SkRect} from '@shopify/react-native-skia';
+import {
+  BlendMode,
+  BlurStyle,
+  PaintStyle,
+  Skia,
+  StrokeCap,
+  type SkCanvas,
+  type SkImage,
+  type SkPaint,
+  type SkRect,
+} from '@shopify/react-native-skia';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 
@@ -9,7 +18,7 @@ import {createTestImaging} from './imagingHelpers';
 
 export const PAGE_SIZE: Size = {width: 480, height: 320};
 export const PAPER_COLOR = '#D9D2BF';
-export const INK_COLOR = '#26241F';
+const INK_COLOR = '#26241F';
 
 const FONT_SIZE = 26;
 const TYPEFACE = Skia.Typeface.MakeFreeTypeFaceFromData(

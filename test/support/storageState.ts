@@ -1,3 +1,5 @@
+import {loadQuestions, loadScopeQuestions} from '../../src/services/questions';
+import type {QuestionWithOptions} from '../../src/types/library';
 import type {TestContext} from './createTestContext';
 
 export async function countRows({database}: TestContext, table: string): Promise<number> {
@@ -23,3 +25,11 @@ export async function countQuestionData(context: TestContext): Promise<Record<st
 }
 
 export const NO_QUESTION_DATA = {questions: 0, options: 0, searchKeys: 0, undoEntries: 0, files: 0};
+
+export async function loadSavedQuestions(context: TestContext): Promise<QuestionWithOptions[]> {
+  const summaries = await loadScopeQuestions(context, {kind: 'all'});
+  return loadQuestions(
+    context,
+    summaries.map(summary => summary.id),
+  );
+}

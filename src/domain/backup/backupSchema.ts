@@ -1,13 +1,13 @@
 import {z} from 'zod';
 
 import {APPEARANCES, NOTE_SORT_ORDERS, RECOGNITION_SCRIPTS} from '../../types/settings';
-import {FINAL_COMPLETION_COUNT} from '../reminders';
 import {
   noteTitleSchema,
   optionFieldsSchema,
   shortAnswerSchema,
   subjectFieldsSchema,
-} from '../textLimits';
+} from '../inputSchemas';
+import {FINAL_COMPLETION_COUNT} from '../reminders';
 
 export const BACKUP_FORMAT = 'redoleaf-backup';
 export const BACKUP_FORMAT_VERSION = 1;

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {questionAnswerSchema} from '../textLimits';
+import {questionAnswerSchema} from '../inputSchemas';
 import {UserError} from '../UserError';
 import {createDamagedBackupError, FOREIGN_FILE_MESSAGE} from './backupErrors';
 import {BACKUP_FORMAT_VERSION, backupHeaderSchema, backupSchema, type Backup} from './backupSchema';

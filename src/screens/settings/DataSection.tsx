@@ -8,7 +8,8 @@ import {useServiceContext} from '../../context/ServiceProvider';
 import {formatRelativeDay, getDay} from '../../domain/days';
 import type {Timestamp} from '../../types/entities';
 import {LinkRow} from './LinkRow';
-import {runBackupFlow, runExportFlow} from './runBackupFlow';
+import {runBackupFlow} from './runBackupFlow';
+import {runExportFlow} from './runExportFlow';
 import {runRestoreFlow} from './runRestoreFlow';
 
 export function DataSection({lastBackupAt}: {lastBackupAt: Timestamp | null}): ReactElement {

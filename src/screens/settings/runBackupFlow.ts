@@ -1,7 +1,7 @@
 import {showMessageDialog} from '../../components/overlay/dialogs';
 import {runWithProgress} from '../../components/overlay/runWithProgress';
 import {formatCount} from '../../domain/formatCount';
-import {writeBackupArchive, writeDataExport} from '../../services/backup/createBackup';
+import {writeBackupArchive} from '../../services/backup/createBackup';
 import type {ServiceContext} from '../../services/ServiceContext';
 import {saveSettings} from '../../services/settings';
 import {showToast} from '../../stores/toastStore';
@@ -32,9 +32,4 @@ export async function runBackupFlow(
   } else if (result.outcome !== 'shared') {
     showToast(result.outcome === 'savedToDownloads' ? 'Backup saved to Downloads' : 'Backup saved');
   }
-}
-
-export async function runExportFlow(context: ServiceContext): Promise<void> {
-  const file = await runWithProgress('Exporting your data', () => writeDataExport(context));
-  await context.shareService.shareFile(file);
 }

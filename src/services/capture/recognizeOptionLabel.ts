@@ -1,4 +1,4 @@
-import {MAX_OPTION_LABEL_LENGTH} from '../../domain/textLimits';
+import {MAX_OPTION_LABEL_LENGTH} from '../../domain/inputSchemas';
 import {decodeImage} from '../../imaging/codec';
 import {createRegionJpeg} from '../../imaging/derivedImages';
 import {consumeImage} from '../../imaging/renderImage';

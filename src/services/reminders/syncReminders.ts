@@ -1,5 +1,6 @@
-import {hasOpenUndoEntry, selectMasteryCounts} from '../../database/progressRepository';
+import {selectMasteryCounts} from '../../database/progressRepository';
 import {selectReminderState, updateReminderState} from '../../database/reminderStateRepository';
+import {hasOpenUndoEntry} from '../../database/undoRepository';
 import {createTaskQueue} from '../../domain/createTaskQueue';
 import {getDay} from '../../domain/days';
 import {

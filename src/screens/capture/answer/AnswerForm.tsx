@@ -13,7 +13,7 @@ import {Text} from '../../../components/Text';
 import {useAnnouncement} from '../../../components/useAnnouncement';
 import {ZoomableView} from '../../../components/zoom/ZoomableView';
 import {getAnswerError} from '../../../domain/answerDraft';
-import {countCharacters, MAX_SHORT_ANSWER_LENGTH} from '../../../domain/textLimits';
+import {countCharacters, MAX_SHORT_ANSWER_LENGTH} from '../../../domain/inputSchemas';
 import type {AnswerStore} from '../../../stores/answerStore';
 import {SPACING} from '../../../theme/tokens';
 import type {QuestionType} from '../../../types/entities';

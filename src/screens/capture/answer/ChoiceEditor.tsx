@@ -15,8 +15,8 @@ import {
   typeOptionLabel,
   type OptionDraft,
 } from '../../../domain/answerDraft';
+import {MAX_OPTION_COUNT} from '../../../domain/inputSchemas';
 import {suggestOptionRect} from '../../../domain/suggestRegion';
-import {MAX_OPTION_COUNT} from '../../../domain/textLimits';
 import type {AnswerStore} from '../../../stores/answerStore';
 import {showToast} from '../../../stores/toastStore';
 import {ImageCard, type AnswerImage} from './ImageCard';

@@ -4,7 +4,7 @@ import {ActivityIndicator, TextInput, View, type FocusEvent} from 'react-native'
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import type {OptionDraft} from '../../../domain/answerDraft';
-import {getValidationMessage, optionLabelSchema} from '../../../domain/textLimits';
+import {getValidationMessage, optionLabelSchema} from '../../../domain/inputSchemas';
 import {createStyleHook} from '../../../theme/createStyleHook';
 import {useTheme} from '../../../theme/ThemeProvider';
 import {SPACING, TOUCH_TARGET_SIZE, TYPOGRAPHY} from '../../../theme/tokens';

@@ -89,7 +89,7 @@ async function pressControl(role: string, name: string) {
 }
 
 describe('drawing', () => {
-  it('stores a drag as an erase stroke in fractions of the page', async () => {
+  test('stores a drag as an erase stroke in fractions of the page', async () => {
     const editor = await renderEditor();
 
     await dragAcrossPage();
@@ -98,7 +98,7 @@ describe('drawing', () => {
     expect(editor.edits.strokes).toMatchObject([{tool: 'erase', points}]);
   });
 
-  it('stores a box with Erase area', async () => {
+  test('stores a box with Erase area', async () => {
     const editor = await renderEditor();
 
     await pressControl('radio', 'Erase area');
@@ -108,7 +108,7 @@ describe('drawing', () => {
     expect(editor.edits.strokes).toEqual([{tool: 'eraseArea', rect}]);
   });
 
-  it('stores a restore stroke with Restore', async () => {
+  test('stores a restore stroke with Restore', async () => {
     const editor = await renderEditor();
 
     await pressControl('radio', 'Restore');
@@ -117,7 +117,7 @@ describe('drawing', () => {
     expect(editor.edits.strokes).toMatchObject([{tool: 'restore'}]);
   });
 
-  it('drops a cancelled drag', async () => {
+  test('drops a cancelled drag', async () => {
     const editor = await renderEditor();
 
     await dragAcrossPage(2, State.CANCELLED);
@@ -125,7 +125,7 @@ describe('drawing', () => {
     expect(editor.edits.strokes).toEqual([]);
   });
 
-  it('draws nothing when two fingers land together', async () => {
+  test('draws nothing when two fingers land together', async () => {
     const editor = await renderEditor();
 
     act(() =>
@@ -139,7 +139,7 @@ describe('drawing', () => {
     expect(editor.edits.strokes).toEqual([]);
   });
 
-  it('keeps both of two strokes that finish between renders', async () => {
+  test('keeps both of two strokes that finish between renders', async () => {
     const editor = await renderEditor();
 
     act(() => {
@@ -151,7 +151,7 @@ describe('drawing', () => {
     expect(editor.edits.strokes).toHaveLength(2);
   });
 
-  it('renders once for a stroke of 50 moves', async () => {
+  test('renders once for a stroke of 50 moves', async () => {
     const editor = await renderEditor();
     editor.renderCount = 0;
 
@@ -164,14 +164,14 @@ describe('drawing', () => {
 describe('history', () => {
   const savedStroke: Stroke = {tool: 'eraseArea', rect: {x: 0, y: 0, w: 0.1, h: 0.1}};
 
-  it('disables Undo and Redo at first', async () => {
+  test('disables Undo and Redo at first', async () => {
     await renderEditor();
 
     expect(screen.getByRole('button', {name: 'Undo'})).toBeDisabled();
     expect(screen.getByRole('button', {name: 'Redo'})).toBeDisabled();
   });
 
-  it('undoes the last stroke only', async () => {
+  test('undoes the last stroke only', async () => {
     const editor = await renderEditor({strokes: [savedStroke]});
     await dragAcrossPage();
 
@@ -180,7 +180,7 @@ describe('history', () => {
     expect(editor.edits.strokes).toEqual([savedStroke]);
   });
 
-  it('redoes an undone stroke', async () => {
+  test('redoes an undone stroke', async () => {
     const editor = await renderEditor({strokes: [savedStroke]});
     await pressControl('button', 'Undo');
 
@@ -189,7 +189,7 @@ describe('history', () => {
     expect(editor.edits.strokes).toEqual([savedStroke]);
   });
 
-  it('clears the redo stack on a new stroke', async () => {
+  test('clears the redo stack on a new stroke', async () => {
     await renderEditor({strokes: [savedStroke]});
     await pressControl('button', 'Undo');
 
@@ -200,7 +200,7 @@ describe('history', () => {
 });
 
 describe('controls', () => {
-  it.each([
+  test.each([
     ['switch', 'Clean background', {cleansBackground: false}],
     ['checkbox', 'Remove handwriting', {removesHandwriting: false}],
     ['checkbox', 'Keep colours', {keepsColors: true}],
@@ -212,7 +212,7 @@ describe('controls', () => {
     expect(editor.edits.settings).toEqual({...DEFAULT_CLEAN_UP_SETTINGS, ...expected});
   });
 
-  it('shows the original only while Compare is held', async () => {
+  test('shows the original only while Compare is held', async () => {
     await renderEditor();
     const button = screen.getByRole('button', {name: 'Hold to compare'});
 
@@ -223,7 +223,7 @@ describe('controls', () => {
     expect(screen.getByRole('img', {name: 'Cleaned question'})).toBeOnTheScreen();
   });
 
-  it('folds the settings behind Adjust on a short phone', async () => {
+  test('folds the settings behind Adjust on a short phone', async () => {
     const window = {width: 320, height: 568, scale: 2, fontScale: 1};
     const spy = jest.spyOn(Dimensions, 'get').mockReturnValue(window);
     await renderEditor();
@@ -237,7 +237,7 @@ describe('controls', () => {
 });
 
 describe('the model', () => {
-  it('shows progress until the mask arrives', async () => {
+  test('shows progress until the mask arrives', async () => {
     let finishModel = () => {};
     await renderEditor({
       runCleanUpModel: image => new Promise(resolve => (finishModel = () => resolve(image))),
@@ -249,7 +249,7 @@ describe('the model', () => {
     expect(screen.getByText(/^Tinted marks will be removed/)).toBeOnTheScreen();
   });
 
-  it('reports a failure, and still erases', async () => {
+  test('reports a failure, and still erases', async () => {
     const editor = await renderEditor({
       runCleanUpModel: () => Promise.reject(new Error('No runtime')),
     });

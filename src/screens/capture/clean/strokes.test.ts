@@ -4,7 +4,7 @@ const FRAME = {x: 20, y: 100, width: 200, height: 100};
 const CENTER = {x: 120, y: 150};
 
 describe('beginStroke', () => {
-  it('makes the brush finer on the page when zoomed in', () => {
+  test('makes the brush finer on the page when zoomed in', () => {
     const zoomedFrame = {x: -80, y: 50, width: 400, height: 200};
 
     expect(beginStroke('erase', 0, FRAME, CENTER)).toMatchObject({width: 0.03});
@@ -13,13 +13,13 @@ describe('beginStroke', () => {
 });
 
 describe('extendStroke', () => {
-  it('skips a sample that has barely moved', () => {
+  test('skips a sample that has barely moved', () => {
     const stroke = beginStroke('erase', 0, FRAME, CENTER);
 
     expect(extendStroke(stroke, FRAME, CENTER, {x: 120.5, y: 150})).toBe(stroke);
   });
 
-  it('clamps an area that is dragged up and left off the page', () => {
+  test('clamps an area that is dragged up and left off the page', () => {
     const stroke = beginStroke('eraseArea', 0, FRAME, CENTER);
 
     expect(extendStroke(stroke, FRAME, CENTER, {x: 0, y: 0})).toEqual({
@@ -30,15 +30,15 @@ describe('extendStroke', () => {
 });
 
 describe('touchesPage', () => {
-  it('is false for a tap away from the page', () => {
+  test('is false for a tap away from the page', () => {
     expect(touchesPage(beginStroke('erase', 1, FRAME, {x: 120, y: 70}), FRAME)).toBe(false);
   });
 
-  it('is true when only the rim of the brush reaches the page', () => {
+  test('is true when only the rim of the brush reaches the page', () => {
     expect(touchesPage(beginStroke('erase', 1, FRAME, {x: 120, y: 85}), FRAME)).toBe(true);
   });
 
-  it('is false for a tap with the area tool', () => {
+  test('is false for a tap with the area tool', () => {
     expect(touchesPage(beginStroke('eraseArea', 1, FRAME, CENTER), FRAME)).toBe(false);
   });
 });

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import type {ScreenProps} from '../../../navigation/types';
 import {useCaptureStore} from '../../../stores/captureStore';
 import {PhotoCropper} from './PhotoCropper';
-import {useDraftDisposal} from './useCaptureLifetime';
+import {useDraftDisposal} from './useDraftDisposal';
 
 /** The first screen of the capture flow, which stays open below Clean and Answer. */
 export function CropScreen({navigation, route}: ScreenProps<'Crop'>): ReactNode {

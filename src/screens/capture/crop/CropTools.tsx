@@ -3,8 +3,12 @@ import {StyleSheet, View} from 'react-native';
 
 import {ToolButton} from '../../../components/ToolButton';
 import {WHOLE_IMAGE} from '../../../domain/suggestRegion';
-import {rotatePhoto, setCropCorners, setCropMode} from '../../../stores/captureStore';
-import {useCaptureStore} from '../../../stores/captureStore';
+import {
+  rotatePhoto,
+  setCropCorners,
+  setCropMode,
+  useCaptureStore,
+} from '../../../stores/captureStore';
 
 export function CropTools({disabled}: {disabled: boolean}): ReactElement {
   const cropMode = useCaptureStore(state => state.cropMode);

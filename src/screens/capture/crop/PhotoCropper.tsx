@@ -15,15 +15,19 @@ import {cropImage} from '../../../imaging/cropImage';
 import {startCleanUp} from '../../../imaging/startCleanUp';
 import {openPickedPhoto} from '../../../services/capture/photos';
 import {getImagingContext} from '../../../services/getImagingContext';
-import {confirmCrop, countWaitingPhotos, useCaptureStore} from '../../../stores/captureStore';
-import type {CaptureState} from '../../../stores/captureStore';
+import {
+  confirmCrop,
+  countWaitingPhotos,
+  useCaptureStore,
+  type CaptureState,
+} from '../../../stores/captureStore';
 import {SPACING} from '../../../theme/tokens';
 import type {CaptureTarget} from '../../../types/entities';
 import {ImageSpinner} from '../ImageSpinner';
 import {CropEditor} from './CropEditor';
 import {CropHeader} from './CropHeader';
 import {CropTools} from './CropTools';
-import {useLeaveConfirmation} from './useCaptureLifetime';
+import {useLeaveConfirmation} from './useLeaveConfirmation';
 import {usePhotoActions} from './usePhotoActions';
 
 interface PhotoCropperProps {

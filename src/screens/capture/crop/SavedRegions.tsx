@@ -4,8 +4,13 @@ import {useDerivedValue, type DerivedValue} from 'react-native-reanimated';
 
 import {COLORS, PAPER_COLORS} from '../../../theme/tokens';
 import type {Frame, Quad} from '../../../types/geometry';
-import {formatCheckMarks, formatDots, formatOutlines} from './cropPaths';
-import {getQuadCenter, toViewportQuad} from './cropPaths';
+import {
+  formatCheckMarks,
+  formatDots,
+  formatOutlines,
+  getQuadCenter,
+  toViewportQuad,
+} from './cropPaths';
 
 interface SavedRegionsProps {
   regions: Quad[];

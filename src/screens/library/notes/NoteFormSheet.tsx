@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 
 import {useServiceContext} from '../../../context/ServiceProvider';
-import {MAX_NOTE_TITLE_LENGTH, noteTitleSchema} from '../../../domain/textLimits';
+import {MAX_NOTE_TITLE_LENGTH, noteTitleSchema} from '../../../domain/inputSchemas';
 import {createNote, renameNote} from '../../../services/notes';
 import type {Note} from '../../../types/entities';
 import {NameFormSheet} from '../shared/NameFormSheet';

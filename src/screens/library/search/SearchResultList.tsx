@@ -27,7 +27,7 @@ export function SearchResultList({results}: {results: SearchResults}): ReactElem
       subject={subject}
       title={subject.name}
       captions={[]}
-      onPress={withoutKeyboard(() => navigation.navigate('Notes', {subjectId: subject.id}))}
+      onPress={dismissKeyboardBefore(() => navigation.navigate('Notes', {subjectId: subject.id}))}
     />
   ));
   const noteRows = results.notes.map(({note, subject}) => (
@@ -37,14 +37,14 @@ export function SearchResultList({results}: {results: SearchResults}): ReactElem
       icon="description"
       title={note.title}
       captions={[subject.name]}
-      onPress={withoutKeyboard(() => navigation.navigate('NoteDetail', {noteId: note.id}))}
+      onPress={dismissKeyboardBefore(() => navigation.navigate('NoteDetail', {noteId: note.id}))}
     />
   ));
   const questionRows = results.questions.map(result => (
     <QuestionResultCard
       key={result.question.id}
       result={result}
-      onPress={withoutKeyboard(() =>
+      onPress={dismissKeyboardBefore(() =>
         navigation.navigate('QuestionDetail', {questionId: result.question.id}),
       )}
     />
@@ -79,7 +79,7 @@ function createSection(title: string, rows: ReactElement[]): ReactElement[] {
   return rows.length > 0 ? [<SectionTitle key={title} title={title} />, ...rows] : [];
 }
 
-function withoutKeyboard(action: () => void): () => void {
+function dismissKeyboardBefore(action: () => void): () => void {
   return () => {
     Keyboard.dismiss();
     action();

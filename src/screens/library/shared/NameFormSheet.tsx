@@ -9,7 +9,7 @@ import {useOverlay} from '../../../components/overlay/OverlayHost';
 import {Sheet} from '../../../components/overlay/Sheet';
 import {TextField} from '../../../components/TextField';
 import {useAsyncAction} from '../../../components/useAsyncAction';
-import {countCharacters, getValidationMessage} from '../../../domain/textLimits';
+import {countCharacters, getValidationMessage} from '../../../domain/inputSchemas';
 import {SPACING} from '../../../theme/tokens';
 
 interface NameField {

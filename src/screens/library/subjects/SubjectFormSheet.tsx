@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
 
 import {useServiceContext} from '../../../context/ServiceProvider';
+import {MAX_SUBJECT_NAME_LENGTH, subjectNameSchema} from '../../../domain/inputSchemas';
 import {suggestColorKey, suggestIconKey} from '../../../domain/suggestSubjectStyle';
-import {MAX_SUBJECT_NAME_LENGTH, subjectNameSchema} from '../../../domain/textLimits';
 import {createSubject, updateSubject} from '../../../services/subjects';
 import type {Subject} from '../../../types/entities';
 import {NameFormSheet} from '../shared/NameFormSheet';

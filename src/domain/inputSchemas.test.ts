@@ -7,7 +7,7 @@ import {
   questionAnswerSchema,
   shortAnswerSchema,
   subjectNameSchema,
-} from './textLimits';
+} from './inputSchemas';
 import {UserError} from './UserError';
 
 describe.each([

@@ -1,29 +1,8 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect} from 'react';
 
 import {confirmDiscard} from '../../../components/overlay/dialogs';
-import {useServiceContext} from '../../../context/ServiceProvider';
 import {formatCount} from '../../../domain/formatCount';
-import {deletePickedPhotos} from '../../../services/capture/photos';
-import {countWaitingPhotos, hasUnsavedCrop, resetCapture} from '../../../stores/captureStore';
-import {useCaptureStore} from '../../../stores/captureStore';
-
-/** Frees the draft's images and files. Call it from the screen that is open throughout the flow. */
-export function useDraftDisposal(): void {
-  const context = useServiceContext();
-  const job = useCaptureStore(state => state.question?.job);
-
-  // An effect's cleanup runs after the commit in which the editors stop showing `job`.
-  useEffect(() => () => job?.dispose(), [job]);
-
-  useEffect(
-    () => () => {
-      void deletePickedPhotos(context, useCaptureStore.getState().photoPaths);
-      resetCapture();
-    },
-    [context],
-  );
-}
+import {countWaitingPhotos, hasUnsavedCrop, useCaptureStore} from '../../../stores/captureStore';
 
 /** Asks before any navigation, Android's back button included, discards a photo. */
 export function useLeaveConfirmation(hasPhoto: boolean): void {
