@@ -1,12 +1,13 @@
 """Composes training examples from real pages, generated pages and real pen strokes."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 
 import cv2
 import numpy as np
 
 from .camera import photograph_patch
-from .inks import sample_accent_color, sample_pen_color
+from .inks import BLACK_PEN, sample_accent_color, sample_pen_color
 from .pages import LIGHT_FILL_LEVEL, Page, Patch, Target, cut_patch, get_darkness, grow_mask
 from .sampling import (
     Array,
@@ -20,7 +21,14 @@ from .sampling import (
 )
 
 REAL_GLYPH_HEIGHT = 22
-REAL_PAGE_SHARE = 0.6
+REAL_PAGE_SHARE = 0.58
+# Where real patches are centred, each with equal probability.
+POINT_GETTERS: tuple[Callable[[Page], Array], ...] = (
+    lambda page: page.handwriting_points,
+    lambda page: page.print_points,
+    lambda page: page.lost_print_points,
+    lambda page: page.kept_handwriting_points,
+)
 
 
 @dataclass
@@ -29,9 +37,9 @@ class Corpus:
     generated_pages: list[Page]
 
 
-def choose_real_page(random: Random, corpus: Corpus) -> Page:
-    """Choose a page, preferring those with much handwriting."""
-    weights = np.sqrt([len(page.handwriting_points) + 1 for page in corpus.real_pages])
+def choose_real_page(random: Random, corpus: Corpus, get_points: Callable[[Page], Array]) -> Page:
+    """Choose a page, preferring those for which `get_points` returns many points."""
+    weights = np.sqrt([len(get_points(page)) + 0.01 for page in corpus.real_pages])
     return corpus.real_pages[random.choice(len(weights), p=weights / weights.sum())]
 
 
@@ -40,6 +48,14 @@ def fade_ink(random: Random, patch: Patch) -> None:
     target = choose_item(random, (Target.PRINT, Target.PRINT, Target.HANDWRITING))
     fading = patch.targets[..., target] * random.uniform(0.1, 0.5)
     patch.image += (1 - patch.image) * cv2.merge([fading] * 3)
+
+
+def embolden_handwriting(random: Random, patch: Patch) -> None:
+    """Smooth and darken the handwriting in place, as if it were written with a gel pen."""
+    strokes = patch.targets[..., Target.HANDWRITING]
+    coverage = blur_image(get_darkness(patch.image) * strokes, 0.9) * random.uniform(1.8, 2.6)
+    coverage = np.clip(coverage - 0.3, 0, 1) * strokes
+    patch.image *= apply_color(coverage, BLACK_PEN)
 
 
 def drop_colliding_strokes(strokes: Array, patch: Patch) -> Array:
@@ -52,12 +68,14 @@ def drop_colliding_strokes(strokes: Array, patch: Patch) -> Array:
 
 
 def cut_real_patch(random: Random, corpus: Corpus, size: int, scale: float) -> Patch:
-    page = choose_real_page(random, corpus)
-    points = page.handwriting_points if is_drawn(random, 0.75) else page.print_points
-    patch = cut_patch(random, page, points, size, scale)
+    get_points = choose_item(random, POINT_GETTERS)
+    page = choose_real_page(random, corpus, get_points)
+    patch = cut_patch(random, page, get_points(page), size, scale)
     if is_drawn(random, 0.5):
         # Real pages are contrast-enhanced; a lower exponent restores the look of a raw photo.
         patch.image = 1 - cv2.pow(1 - patch.image, sample_log_uniform(random, 0.8, 1.6))
+    if is_drawn(random, 0.15):
+        embolden_handwriting(random, patch)
     if is_drawn(random, 0.3):
         fade_ink(random, patch)
     if is_drawn(random, 0.08):
@@ -68,14 +86,14 @@ def cut_real_patch(random: Random, corpus: Corpus, size: int, scale: float) -> P
 
 def add_real_handwriting(random: Random, corpus: Corpus, patch: Patch, scale: float) -> None:
     """Lay the pen strokes of a random real page over `patch`, in a random pen colour."""
-    page = choose_real_page(random, corpus)
+    page = choose_real_page(random, corpus, lambda page: page.handwriting_points)
     source = cut_patch(random, page, page.handwriting_points, len(patch.image), scale)
     strokes = source.targets[..., Target.HANDWRITING]
     if is_drawn(random, 0.85):
         strokes = drop_colliding_strokes(strokes, patch)
     coverage = get_darkness(source.image) * strokes
     coverage *= 1 / max(0.5, float(coverage.max()))
-    if is_drawn(random, 0.35):  # A gel pen is as thick and dense as bold print.
+    if is_drawn(random, 0.45):  # A gel pen is as thick and dense as bold print.
         coverage = np.minimum(blur_image(coverage, 0.7) * random.uniform(1.3, 2.4), 1)
         strokes = np.maximum(strokes, coverage > 0.2)
     is_light = patch.image[..., 1] > LIGHT_FILL_LEVEL
@@ -105,15 +123,15 @@ def create_example(random: Random, corpus: Corpus, size: int) -> tuple[Array, Ar
     scale = sample_log_uniform(random, *((0.75, 1.15) if is_drawn(random, 0.8) else (0.55, 1.7)))
     if is_drawn(random, REAL_PAGE_SHARE):
         patch = cut_real_patch(random, corpus, size, scale)
-        overlay_probability = 0.3
+        overlay_probability = 0.25
     else:
         page = choose_item(random, corpus.generated_pages)
-        points = page.print_points if is_drawn(random, 0.7) else page.handwriting_points
+        points = page.print_points if is_drawn(random, 0.55) else page.handwriting_points
         scale = sample_log_uniform(random, 0.7, 1.1)
         patch = cut_patch(random, page, points, size, scale)
-        overlay_probability = 0.5
+        overlay_probability = 0.35
     if is_drawn(random, overlay_probability):
-        add_real_handwriting(random, corpus, patch, sample_log_uniform(random, 0.5, 1.15))
+        add_real_handwriting(random, corpus, patch, sample_log_uniform(random, 0.45, 1.0))
     if is_drawn(random, 0.15):
         add_show_through(random, corpus, patch, scale)
     return photograph_patch(random, patch.image, scale * REAL_GLYPH_HEIGHT), patch.targets

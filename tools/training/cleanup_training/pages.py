@@ -1,6 +1,6 @@
 """Labelled pages on disk, and the patches cut from them."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from enum import IntEnum
 from pathlib import Path
 
@@ -47,6 +47,8 @@ class Page:
     labels: Array
     print_points: Array
     handwriting_points: Array
+    lost_print_points: Array = field(default_factory=lambda: np.empty((0, 2)))
+    kept_handwriting_points: Array = field(default_factory=lambda: np.empty((0, 2)))
 
 
 @dataclass

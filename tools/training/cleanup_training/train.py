@@ -13,6 +13,7 @@ from torch.nn import functional
 from torch.optim.swa_utils import AveragedModel
 
 from .examples import Corpus, create_example
+from .mistakes import record_mistakes
 from .muon import Muon
 from .network import SegmentationNetwork
 from .pages import Target, load_pages
@@ -96,6 +97,8 @@ def main() -> None:
         load_weights(network, arguments.weights) if arguments.weights.exists() else Progress()
     )
     network.to(memory_format=torch.channels_last)  # type: ignore[call-overload]
+    for page in corpus.real_pages:
+        record_mistakes(network, page)
     average = AveragedModel(network, avg_fn=lambda mean, value, _: mean.lerp(value, AVERAGING_RATE))
     kernels = {
         name: parameter

@@ -18,6 +18,8 @@ FONT_PATTERNS = {
         "texgyreschola-*.otf",
         "cmun[rtbs][mixs].ttf",
         "cmun[rt][mi].ttf",
+        "cmun[ivc][ti].ttf",
+        "LiberationMono-*.ttf",
         "Carlito-*.ttf",
         "Roboto-[LRMB]*.ttf",
         "DejaVuS*.ttf",

@@ -113,7 +113,7 @@ def generate_page(random: Random) -> tuple[Array, Array]:
 
     if canvas.word_boxes and is_drawn(random, 0.2):
         image *= resize_layer(create_highlights(canvas))
-    pen_count = choose_item(random, (0, 1, 1, 2, 2))
+    pen_count = choose_item(random, (0, 1, 1, 1, 2, 2))
     for pen_index in range(pen_count):
         coverage = resize_layer(
             create_pen_coverage(canvas, canvas.blank_boxes[pen_index::pen_count])

@@ -15,6 +15,7 @@ from ..sampling import (
     sample_noise,
     warp_layer,
 )
+from .arithmetic import SUBPIXEL_BITS, write_arithmetic
 from .canvas import EM, PAGE_SIZE, Box, Canvas, create_arc, resample_path, smooth_path
 from .fonts import sample_font
 from .words import sample_word, sample_working
@@ -138,8 +139,11 @@ def create_pen_coverage(canvas: Canvas, blank_boxes: list[Box]) -> Array:
     """Return the coverage in [0, 1] of one pen, which writes in `blank_boxes` and marks words."""
     random = canvas.random
     writing = Image.new("L", PAGE_SHAPE)
+    arithmetic = np.zeros(PAGE_SHAPE, np.uint8)
     for box in blank_boxes:
-        if is_drawn(random, 0.35):
+        if is_drawn(random, 0.6):
+            write_arithmetic(random, arithmetic, box)
+        elif is_drawn(random, 0.4):
             for _ in range(1 + int(box.size[1] / EM / 2)):
                 write_circled_answer(random, ImageDraw.Draw(writing), box)
         else:
@@ -148,14 +152,21 @@ def create_pen_coverage(canvas: Canvas, blank_boxes: list[Box]) -> Array:
     if is_drawn(random, 0.4):
         layer = np.maximum(cv2.erode(layer, np.ones((2, 2), np.uint8)), layer // 3)
 
+    layer = np.maximum(layer, arithmetic)
     width = choose_item(random, (1, 2, 2, 3, 3, 4))
     for _ in range(min(len(canvas.word_boxes), int(random.integers(3, 16)))):
         for path in sample_mark_paths(random, choose_item(random, canvas.word_boxes)):
             cv2.polylines(
-                layer, [(path * 16).astype(np.int32)], False, (255,), width, cv2.LINE_AA, 4
+                layer,
+                [(path * 2**SUBPIXEL_BITS).astype(np.int32)],
+                False,
+                (255,),
+                width,
+                cv2.LINE_AA,
+                SUBPIXEL_BITS,
             )
     coverage = warp_layer(random, layer, 55, random.uniform(0.3, 2)) * np.float32(1 / 255)
-    if is_drawn(random, 0.25):  # A fineliner or a stylus leaves an even line.
+    if is_drawn(random, 0.4):  # A fineliner or a stylus leaves an even line.
         return coverage
     pressure = 0.85 + sample_noise(random, PAGE_SHAPE, 30) * random.uniform(0.05, 0.2)
     pressure += sample_noise(random, PAGE_SHAPE, 3) * random.uniform(0, 0.2)

@@ -70,6 +70,9 @@ def draw_paragraph(canvas: Canvas, box: Box, color: Color | None = None) -> None
     color = color or canvas.sample_ink(0.1)
     for baseline in np.arange(box.top + font.size * 1.1, box.bottom, line_height).tolist():
         left = box.left
+        if is_drawn(random, 0.12):
+            canvas.blank_boxes.append(Box(left, baseline - EM * 0.85, box.right, baseline - 10))
+            continue
         while left < box.right - 2.5 * EM:
             kind = str(random.choice(TOKEN_KINDS, p=frequencies))
             token_color = canvas.accent if is_drawn(random, 0.02) else color
