@@ -12,6 +12,7 @@ import {
   FloatingButton,
   type FloatingButtonProps,
 } from './FloatingButton';
+import {TouchGuard} from './TouchGuard';
 import {useBottomInset} from './useBottomInset';
 
 interface ScreenProps {
@@ -47,6 +48,7 @@ export function Screen({header, children, footer, floatingButton}: ScreenProps):
       {!!footer && (
         <View onLayout={({nativeEvent}) => setMeasuredFooterHeight(nativeEvent.layout.height)}>
           {footer}
+          <TouchGuard />
         </View>
       )}
       {floatingButton && <FloatingButton {...floatingButton} />}

@@ -10,6 +10,7 @@ import {
   type Overlay,
 } from '../../stores/overlayStore';
 import {MOTION_DURATION_MS} from '../../theme/tokens';
+import {TouchGuard} from '../TouchGuard';
 
 interface OverlayControls {
   isOpen: boolean;
@@ -74,6 +75,7 @@ function OverlayLayer({overlay, isTop}: {overlay: Overlay; isTop: boolean}): Rea
       <OverlayContext value={{isOpen, progress, close: () => closeOverlay(id)}}>
         {element}
       </OverlayContext>
+      <TouchGuard />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import {useStore} from 'zustand';
 import {ErrorState} from '../../components/ErrorState';
 import {LoadingState} from '../../components/LoadingState';
 import {Screen} from '../../components/Screen';
+import {TouchGuard} from '../../components/TouchGuard';
 import {useLiveQuery} from '../../context/useLiveQuery';
 import {
   getCurrentStep,
@@ -19,7 +20,6 @@ import {PreloadedImage} from './QuestionImage';
 import {QuestionStep} from './QuestionStep';
 import {StudyHeader} from './StudyHeader';
 import {SummaryStep} from './SummaryStep';
-import {TouchGuard} from './TouchGuard';
 
 /** The current question and the next, so that moving on shows no loading state. */
 const LOADED_QUESTION_COUNT = 2;

@@ -7,6 +7,9 @@ import {getPagePoints, performGesture} from './touch';
 
 const LAUNCH_TIMEOUT_MILLISECONDS = 180_000;
 const LONG_PRESS_MILLISECONDS = 800;
+const DOUBLE_TAP_GAP_MILLISECONDS = 80;
+/** `pauseAt` refuses a time that has passed by when the page receives it. */
+const PAUSE_LEAD_MILLISECONDS = 60_000;
 const CENTER: Point = {x: 0.5, y: 0.5};
 
 type Name = string | RegExp;
@@ -30,6 +33,22 @@ export class Phone {
   /** Taps the last match, which is the topmost when a sheet repeats a name of its screen. */
   tapButton(name: Name): Promise<void> {
     return this.getButton(name).last().tap();
+  }
+
+  /**
+   * Taps the button's position twice, whatever the first tap puts there. The page's timers are
+   * paused meanwhile, so that a slow machine does not lengthen the interval.
+   */
+  async doubleTapButton(name: Name): Promise<void> {
+    const button = this.getButton(name).last();
+    await button.tap({trial: true});
+    const path = await getPagePoints(button, [CENTER]);
+    await this.page.clock.install({time: Date.now()});
+    await this.page.clock.pauseAt(Date.now() + PAUSE_LEAD_MILLISECONDS);
+    await performGesture(this.session, [path]);
+    await this.page.waitForTimeout(DOUBLE_TAP_GAP_MILLISECONDS);
+    await performGesture(this.session, [path]);
+    await this.page.clock.resume();
   }
 
   tapText(text: Name): Promise<void> {
