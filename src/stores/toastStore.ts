@@ -1,35 +1,27 @@
 import {create} from 'zustand';
 
-export interface ToastAction {
-  label: string;
-  onPress(): void;
-}
-
-export interface ToastMessage {
+interface ToastMessage {
   id: number;
   message: string;
-  action?: ToastAction;
 }
 
 interface ToastState {
-  toasts: ToastMessage[];
+  toast: ToastMessage | null;
   /** Height of the focused screen's footer, which toasts must not cover. */
   footerHeight: number;
 }
 
-export const useToastStore = create<ToastState>(() => ({toasts: [], footerHeight: 0}));
+export const useToastStore = create<ToastState>(() => ({toast: null, footerHeight: 0}));
 
 let lastToastId = 0;
 
-export function showToast(message: string, action?: ToastAction): void {
-  const toast = {id: ++lastToastId, message, action};
-  useToastStore.setState(({toasts}) => ({
-    toasts: [...toasts.filter(other => other.message !== message), toast],
-  }));
+/** Shows `message` in place of the previous one. */
+export function showToast(message: string): void {
+  useToastStore.setState({toast: {id: ++lastToastId, message}});
 }
 
-export function dismissToast(id: number): void {
-  useToastStore.setState(({toasts}) => ({toasts: toasts.filter(toast => toast.id !== id)}));
+export function dismissToast(): void {
+  useToastStore.setState({toast: null});
 }
 
 export function setFooterHeight(footerHeight: number): void {

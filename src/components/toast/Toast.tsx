@@ -1,7 +1,6 @@
 import {useEffect, type ReactElement} from 'react';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 
-import type {ToastAction} from '../../stores/toastStore';
 import {createStyleHook} from '../../theme/createStyleHook';
 import {
   FLOATING_SHADOW,
@@ -16,7 +15,7 @@ import {useAnnouncement} from '../useAnnouncement';
 
 interface ToastProps {
   message: string;
-  action?: ToastAction;
+  action?: {label: string; onPress(): void};
 }
 
 export function Toast({message, action}: ToastProps): ReactElement {

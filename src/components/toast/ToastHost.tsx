@@ -1,37 +1,29 @@
 import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {dismissToast, useToastStore, type ToastMessage} from '../../stores/toastStore';
+import {dismissToast, useToastStore} from '../../stores/toastStore';
 import {SPACING} from '../../theme/tokens';
 import {Toast} from './Toast';
 
 const TOAST_DURATION_MS = 5000;
 
-/** Stacks the store's toasts, and those in `children`, above the focused screen's footer. */
+/** Stacks the store's toast, and those in `children`, above the focused screen's footer. */
 export function ToastHost({children}: {children?: ReactNode}): ReactElement {
-  const {toasts, footerHeight} = useToastStore();
+  const {toast, footerHeight} = useToastStore();
   return (
     <View style={[styles.stack, {bottom: footerHeight + SPACING.md}]}>
-      {toasts.map(toast => (
-        <TimedToast key={toast.id} {...toast} />
-      ))}
+      {toast && <TimedToast key={toast.id} message={toast.message} />}
       {children}
     </View>
   );
 }
 
-function TimedToast({id, message, action}: ToastMessage): ReactElement {
+function TimedToast({message}: {message: string}): ReactElement {
   useEffect(() => {
-    const timer = setTimeout(() => dismissToast(id), TOAST_DURATION_MS);
+    const timer = setTimeout(dismissToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [id]);
-
-  function runAction() {
-    dismissToast(id);
-    action?.onPress();
-  }
-
-  return <Toast message={message} action={action && {label: action.label, onPress: runAction}} />;
+  }, []);
+  return <Toast message={message} />;
 }
 
 const styles = StyleSheet.create({
