@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Image} from 'react-native';
 
 import {listQuestionAttempts} from '../../src/services/attempts';
 import {loadQuestion} from '../../src/services/questions';
@@ -154,6 +155,15 @@ describe('a multiple choice', () => {
     await screen.findByLabelText('Option 2: Mitochondrion, correct answer');
     expect(screen.queryByRole('button', {name: /^Option/})).toBeNull();
     expect(await getAttempts()).toEqual([]);
+  });
+
+  test('whose image is missing draws no regions over the notice', async () => {
+    await studyQuestion({answer: CHOICE_ANSWER});
+    await screen.findByRole('button', {name: 'Option 1: Ribosome'});
+
+    screen.UNSAFE_getAllByType(Image).forEach(image => fireEvent(image, 'error'));
+
+    expect(screen.queryByRole('button', {name: 'Option 1: Ribosome'})).toBeNull();
   });
 
   test('with regions too small for a thumb can be answered by number', async () => {

@@ -48,9 +48,9 @@ export function QuestionImage({
           uri={question.imageUri}
           label="Question"
           allowDownscaling={false}
+          overlay={children}
           style={styles.fill}
         />
-        {children}
       </ZoomableView>
     </Animated.View>
   );

@@ -40,9 +40,9 @@ export function QuestionImageCard({question, isAnswerShown}: QuestionImageCardPr
           uri={imageUri}
           label="Question"
           allowDownscaling={false}
+          overlay={isAnswerShown && <OptionRegions options={options} isRevealed />}
           style={styles.image}
         />
-        {isAnswerShown && <OptionRegions options={options} isRevealed />}
       </ZoomableView>
     </Card>
   );
