@@ -50,7 +50,7 @@ test('saving moves on to the next picked photo', async () => {
   await continueToAnswer();
 
   await typeText('Correct answer', '42');
-  await pressButton('Save, next photo');
+  await pressButton('Save, next');
 
   await screen.findByText('Photo 2 of 2 · 1 saved');
 });

@@ -100,7 +100,7 @@ export const scenarios: Scenario[] = [
       await phone.tapButton('Confirm');
       await phone.tapButton('Next');
       await phone.fillField('Correct answer', '42');
-      await phone.tapButton('Save, next photo');
+      await phone.tapButton('Save, next');
       await capture('answer-saving');
     },
   },

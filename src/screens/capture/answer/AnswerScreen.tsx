@@ -35,7 +35,7 @@ function listSaveChoices(target: CaptureTarget, hasNextPhoto: boolean): [string,
   if (hasNextPhoto) {
     return [
       ['Save, same photo', 'samePhoto'],
-      ['Save, next photo', 'nextPhoto'],
+      ['Save, next', 'nextPhoto'],
     ];
   }
   return [
