@@ -38,7 +38,11 @@ export function DaySheet({total, onOpenNote}: DaySheetProps): ReactElement {
           statistics={[
             {value: getSolvedCount(total), label: 'Solved'},
             {value: total.correctCount, label: 'Correct', color: 'success'},
-            {value: total.missedCount, label: 'Missed', color: 'error'},
+            {
+              value: total.missedCount,
+              label: 'Missed',
+              color: total.missedCount > 0 ? 'error' : 'text',
+            },
           ]}
         />
       </View>
