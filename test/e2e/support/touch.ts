@@ -1,8 +1,11 @@
+import {setTimeout} from 'node:timers/promises';
 import type {CDPSession, Locator} from 'playwright-core';
 
 import type {Point} from '../../../src/types/geometry';
 
 const MOVE_STEP_COUNT = 10;
+/** A finger lifted in motion starts a fling, and Chromium gives no click to the tap that ends one. */
+const REST_MILLISECONDS = 150;
 
 /** Converts fractions (0–1) of the element's box to page coordinates. */
 export async function getPagePoints(target: Locator, fractions: Point[]): Promise<Point[]> {
@@ -43,6 +46,9 @@ export async function performGesture(
       type: frame === 0 ? 'touchStart' : 'touchMove',
       touchPoints: tracks.map((track, id) => ({id, ...track[frame]!})),
     });
+  }
+  if (frameCount > 1) {
+    await setTimeout(REST_MILLISECONDS);
   }
   await beforeRelease?.();
   await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
