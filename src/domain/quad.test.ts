@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 
-import {approximate, PROPERTY_OPTIONS, quadArbitrary} from '../../test/support/geometryArbitraries';
+import {
+  matchApproximately,
+  PROPERTY_OPTIONS,
+  quadArbitrary,
+} from '../../test/support/geometryArbitraries';
 import {getRectCorners, isConvex, rotateQuad} from './quad';
 
 test('a clockwise turn moves the top-left region to the top right', () => {
@@ -12,7 +16,9 @@ test('a clockwise turn moves the top-left region to the top right', () => {
 test('four turns restore any quad', () => {
   fc.assert(
     fc.property(quadArbitrary, quad => {
-      expect(rotateQuad(rotateQuad(rotateQuad(rotateQuad(quad))))).toEqual(approximate(quad));
+      expect(rotateQuad(rotateQuad(rotateQuad(rotateQuad(quad))))).toEqual(
+        matchApproximately(quad),
+      );
     }),
     PROPERTY_OPTIONS,
   );

@@ -6,6 +6,13 @@ export type CornerIndex = 0 | 1 | 2 | 3;
 /** Edge `index` runs clockwise from corner `index`: top, right, bottom, left. */
 export const CORNER_INDEXES: readonly CornerIndex[] = [0, 1, 2, 3];
 
+export const WHOLE_IMAGE: Quad = [
+  {x: 0, y: 0},
+  {x: 1, y: 0},
+  {x: 1, y: 1},
+  {x: 0, y: 1},
+];
+
 export function getDistance(from: Point, to: Point): number {
   'worklet';
   return Math.hypot(to.x - from.x, to.y - from.y);

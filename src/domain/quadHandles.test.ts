@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {
-  approximate,
+  matchApproximately,
   createPointArbitrary,
   handleArbitrary,
   isInsideImage,
@@ -39,19 +39,19 @@ describe('findHandle', () => {
 describe('dragRect', () => {
   test('a corner moves its two edges', () => {
     expect(dragRect(RECT, {kind: 'corner', index: 0}, {x: 0.1, y: -0.1})).toEqual(
-      approximate({x: 0.3, y: 0.1, w: 0.3, h: 0.5}),
+      matchApproximately({x: 0.3, y: 0.1, w: 0.3, h: 0.5}),
     );
   });
 
   test('an edge ignores movement along itself', () => {
     expect(dragRect(RECT, {kind: 'edge', index: 2}, {x: 0.3, y: 0.1})).toEqual(
-      approximate({...RECT, h: 0.5}),
+      matchApproximately({...RECT, h: 0.5}),
     );
   });
 
   test('the body keeps its size against the border of the image', () => {
     expect(dragRect(RECT, {kind: 'body'}, {x: 1, y: -1})).toEqual(
-      approximate({...RECT, x: 0.6, y: 0}),
+      matchApproximately({...RECT, x: 0.6, y: 0}),
     );
   });
 
@@ -73,7 +73,7 @@ describe('dragQuad', () => {
     const [, ...otherCorners] = getRectCorners(RECT);
 
     expect(dragQuad(getRectCorners(RECT), {kind: 'corner', index: 0}, {x: 0.1, y: -0.1})).toEqual(
-      approximate([{x: 0.3, y: 0.1}, ...otherCorners]),
+      matchApproximately([{x: 0.3, y: 0.1}, ...otherCorners]),
     );
   });
 

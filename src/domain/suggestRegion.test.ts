@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 
 import {
-  approximate,
+  matchApproximately,
   isInsideImage,
   PROPERTY_OPTIONS,
   quadArbitrary,
   rectArbitrary,
 } from '../../test/support/geometryArbitraries';
-import {getRectCorners, isConvex} from './quad';
-import {suggestNextCrop, suggestOptionRect, WHOLE_IMAGE} from './suggestRegion';
+import {getRectCorners, isConvex, WHOLE_IMAGE} from './quad';
+import {suggestNextCrop, suggestOptionRect} from './suggestRegion';
 
 test('the next crop lies directly below the saved one', () => {
   expect(suggestNextCrop(getRectCorners({x: 0.1, y: 0.1, w: 0.8, h: 0.2}))).toEqual(
-    approximate(getRectCorners({x: 0.1, y: 0.3, w: 0.8, h: 0.2})),
+    matchApproximately(getRectCorners({x: 0.1, y: 0.3, w: 0.8, h: 0.2})),
   );
 });
 
@@ -34,7 +34,7 @@ test('the next crop is always a convex quad inside the photo', () => {
 test('the next option box repeats the step between the last two', () => {
   const rects = [0, 0.25].map(x => ({x, y: 0.8, w: 0.2, h: 0.1}));
 
-  expect(suggestOptionRect(rects)).toEqual(approximate({x: 0.5, y: 0.8, w: 0.2, h: 0.1}));
+  expect(suggestOptionRect(rects)).toEqual(matchApproximately({x: 0.5, y: 0.8, w: 0.2, h: 0.1}));
 });
 
 test('the next option box is always inside the image', () => {

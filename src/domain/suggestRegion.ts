@@ -1,8 +1,6 @@
 import type {NormalizedRect, Quad} from '../types/geometry';
-import {clampPoint, getRectCorners, interpolatePoint, isConvex} from './quad';
+import {clampPoint, interpolatePoint, isConvex, WHOLE_IMAGE} from './quad';
 import {MIN_REGION_SIZE} from './quadHandles';
-
-export const WHOLE_IMAGE: Quad = getRectCorners({x: 0, y: 0, w: 1, h: 1});
 
 /** Less room than this fraction of the saved question's height is taken to be the page margin. */
 const MIN_HEIGHT_RATIO = 0.4;

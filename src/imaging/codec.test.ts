@@ -1,11 +1,8 @@
 import {ImageFormat} from '@shopify/react-native-skia';
 
+import {createTestImaging} from '../../test/support/createTestImaging';
 import {drawPage, printRect} from '../../test/support/drawPage';
-import {
-  createTestImaging,
-  measureMaxDifference,
-  measureRegion,
-} from '../../test/support/imagingHelpers';
+import {measureMaxDifference, measureRegion} from '../../test/support/measureImage';
 import {UserError} from '../domain/UserError';
 import {decodeImage, decodeMask, encodeJpeg, encodeMask} from './codec';
 import {getImageSize} from './imageSize';
@@ -32,7 +29,7 @@ function createOrientedJpeg(orientation: number) {
 }
 
 describe('decodeImage', () => {
-  it.each([
+  test.each([
     {orientation: 1, width: 80, height: 40, x: 0, y: 0},
     {orientation: 2, width: 80, height: 40, x: 72, y: 0},
     {orientation: 3, width: 80, height: 40, x: 72, y: 32},
@@ -48,7 +45,7 @@ describe('decodeImage', () => {
     expect(measureRegion(image, {x, y, width: 8, height: 8}).lightest).toBeLessThan(20);
   });
 
-  it('turns transparent pixels white', () => {
+  test('turns transparent pixels white', () => {
     const source = createImageFromPixels(imaging, {
       width: 4,
       height: 4,
@@ -60,13 +57,13 @@ describe('decodeImage', () => {
     expect(measureRegion(image).darkest).toBeCloseTo(255);
   });
 
-  it('caps the long edge at 4096 px', () => {
+  test('caps the long edge at 4096 px', () => {
     const base64 = encodeJpeg(drawPage([], {size: {width: 8192, height: 64}}));
 
     expect(getImageSize(decodeImage(imaging, base64))).toEqual({width: 4096, height: 32});
   });
 
-  it('keeps a one-pixel line visible at a quarter of the size', () => {
+  test('keeps a one-pixel line visible at a quarter of the size', () => {
     const line = printRect({x: 400, y: 0, width: 1, height: 80}, 'black');
     const page = drawPage([line], {size: {width: 800, height: 80}, paperColor: 'white'});
 
@@ -76,7 +73,7 @@ describe('decodeImage', () => {
     expect(measureRegion(image).darkest).toBeLessThan(225);
   });
 
-  it('refuses more than 120 megapixels before it decodes them', () => {
+  test('refuses more than 120 megapixels before it decodes them', () => {
     const jpeg = Buffer.from(encodeJpeg(drawPage([])), 'base64');
     const frameHeaderOffset = jpeg.indexOf('ffc0', 0, 'hex');
     jpeg.writeUInt16BE(12_000, frameHeaderOffset + 5);
@@ -85,13 +82,13 @@ describe('decodeImage', () => {
     expect(() => decodeImage(imaging, jpeg.toString('base64'))).toThrow(/too large/);
   });
 
-  it('names HEIC as the cause', () => {
+  test('names HEIC as the cause', () => {
     const base64 = btoa('\0\0\0\x18ftypheic\0\0\0\0mif1heic');
 
     expect(() => decodeImage(imaging, base64)).toThrow(/HEIC/);
   });
 
-  it.each([
+  test.each([
     ['text', btoa('not an image')],
     ['an empty file', ''],
     ['a header without a body', encodeJpeg(drawPage([])).slice(0, 40)],
@@ -101,7 +98,7 @@ describe('decodeImage', () => {
 });
 
 describe('encodeJpeg', () => {
-  it('stores none of the photo’s metadata', () => {
+  test('stores none of the photo’s metadata', () => {
     const base64 = encodeJpeg(decodeImage(imaging, createOrientedJpeg(6)));
 
     expect(atob(base64)).not.toContain('Exif');
@@ -109,7 +106,7 @@ describe('encodeJpeg', () => {
 });
 
 describe('encodeMask', () => {
-  it('is lossless', () => {
+  test('is lossless', () => {
     const mask = drawPage([printRect({x: 3, y: 5, width: 7, height: 1}, '#13F07B')]);
 
     expect(measureMaxDifference(decodeMask(imaging, encodeMask(mask)), mask)).toBe(0);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {
-  approximate,
+  matchApproximately,
   createPointArbitrary,
   PROPERTY_OPTIONS,
   quadArbitrary,
@@ -16,7 +16,7 @@ const STROKE: BrushStroke = {tool: 'erase', width: 0.05, points: [{x: 0.25, y: 0
 
 test('a stroke keeps its position and size on the photo when the crop narrows', () => {
   expect(createCropMapping(WHOLE_PHOTO, LEFT_HALF, 0.5).mapStrokes([STROKE])).toEqual([
-    approximate({...STROKE, width: 0.1, points: [{x: 0.5, y: 0.1}]}),
+    matchApproximately({...STROKE, width: 0.1, points: [{x: 0.5, y: 0.1}]}),
   ]);
 });
 
@@ -24,7 +24,7 @@ test('a stroke turns with the photo', () => {
   const rotatedCrop = {corners: rotateQuad(WHOLE_PHOTO.corners), quarterTurns: 1};
 
   expect(createCropMapping(WHOLE_PHOTO, rotatedCrop, 0.5).mapStrokes([STROKE])).toEqual([
-    approximate({...STROKE, width: 0.1, points: [{x: 0.9, y: 0.25}]}),
+    matchApproximately({...STROKE, width: 0.1, points: [{x: 0.9, y: 0.25}]}),
   ]);
 });
 
@@ -44,7 +44,7 @@ test('mapping to the whole photo and back restores any point', () => {
       ]);
 
       expect(createCropMapping(WHOLE_PHOTO, crop, 1).mapStrokes(photoStrokes)).toMatchObject([
-        {points: [approximate(point)]},
+        {points: [matchApproximately(point)]},
       ]);
     }),
     PROPERTY_OPTIONS,

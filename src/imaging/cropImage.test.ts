@@ -1,7 +1,8 @@
 import {Skia, type SkCanvas} from '@shopify/react-native-skia';
 
+import {createTestImaging} from '../../test/support/createTestImaging';
 import {drawPage, printRect} from '../../test/support/drawPage';
-import {createTestImaging, measureRegion} from '../../test/support/imagingHelpers';
+import {measureRegion} from '../../test/support/measureImage';
 import {getRectCorners, mapQuad} from '../domain/quad';
 import type {Quad} from '../types/geometry';
 import {cropImage, WHOLE_PHOTO} from './cropImage';
@@ -10,7 +11,7 @@ import {getImageSize} from './imageSize';
 const imaging = createTestImaging();
 
 describe('cropImage', () => {
-  it('saves a 1600×600 crop of a 4000×3000 photo as 1600×600', () => {
+  test('saves a 1600×600 crop of a 4000×3000 photo as 1600×600', () => {
     const photo = drawPage([], {size: {width: 4000, height: 3000}});
     const corners = getRectCorners({x: 0.1, y: 0.3, w: 0.4, h: 0.2});
 
@@ -19,7 +20,7 @@ describe('cropImage', () => {
     expect(getImageSize(crop)).toEqual({width: 1600, height: 600});
   });
 
-  it('caps the long edge at 2000 px', () => {
+  test('caps the long edge at 2000 px', () => {
     const photo = drawPage([], {size: {width: 300, height: 4000}});
 
     expect(getImageSize(cropImage(imaging, photo, WHOLE_PHOTO))).toEqual({
@@ -28,7 +29,7 @@ describe('cropImage', () => {
     });
   });
 
-  it('does not blur a box that lies between pixels', () => {
+  test('does not blur a box that lies between pixels', () => {
     const photo = drawPage([printRect({x: 100, y: 0, width: 1, height: 320}, 'black')]);
     const corners = getRectCorners({x: 0.1011, y: 0.1, w: 0.5, h: 0.5});
 
@@ -37,7 +38,7 @@ describe('cropImage', () => {
     expect(measureRegion(crop).darkest).toBeLessThan(2);
   });
 
-  it.each([
+  test.each([
     {quarterTurns: 1, width: 320, height: 480, x: 310, y: 0},
     {quarterTurns: 2, width: 480, height: 320, x: 470, y: 310},
     {quarterTurns: 3, width: 320, height: 480, x: 0, y: 470},
@@ -50,7 +51,7 @@ describe('cropImage', () => {
     expect(measureRegion(crop, {x, y, width: 10, height: 10}).lightest).toBeLessThan(2);
   });
 
-  it('stretches a page seen in perspective over the whole crop', () => {
+  test('stretches a page seen in perspective over the whole crop', () => {
     const page: Quad = [
       {x: 120, y: 40},
       {x: 380, y: 60},
@@ -67,7 +68,7 @@ describe('cropImage', () => {
     expect(measureRegion(crop, interior).lightest).toBeLessThan(2);
   });
 
-  it('rejects corners that enclose no area', () => {
+  test('rejects corners that enclose no area', () => {
     const corners = getRectCorners({x: 0.5, y: 0.5, w: 0, h: 0});
 
     expect(() => cropImage(imaging, drawPage([]), {corners, quarterTurns: 0})).toThrow(/no area/);

@@ -1,5 +1,5 @@
 import type {SkImage} from '@shopify/react-native-skia';
-import {getDistance, getRectCorners, mapQuad, rotatePoint} from '../domain/quad';
+import {getDistance, mapQuad, rotatePoint, WHOLE_IMAGE} from '../domain/quad';
 import type {Point, Quad, Size} from '../types/geometry';
 import {computeQuadToSquareMatrix} from './homography';
 import {capLongEdge, getImageSize} from './imageSize';
@@ -16,17 +16,14 @@ export interface Crop {
 
 const MAX_CROP_EDGE = 2000;
 
-export const WHOLE_PHOTO: Crop = {
-  corners: getRectCorners({x: 0, y: 0, w: 1, h: 1}),
-  quarterTurns: 0,
-};
+export const WHOLE_PHOTO: Crop = {corners: WHOLE_IMAGE, quarterTurns: 0};
 
 /** Rotates, crops and rectifies `photo`, then caps the long edge at 2000 px. Never upscales. */
 export function cropImage(imaging: ImagingContext, photo: SkImage, crop: Crop): SkImage {
   const photoSize = getImageSize(photo);
   const quad = mapQuad(crop.corners, corner => locateInPhoto(corner, crop.quarterTurns, photoSize));
   const size = capLongEdge(measureQuad(quad), MAX_CROP_EDGE);
-  const matrix = computeQuadToSquareMatrix(quad);
+  const matrix = computeQuadToSquareMatrix(quad).flat();
   if (!matrix.every(Number.isFinite)) {
     throw new Error(`crop.corners enclose no area: ${JSON.stringify(crop.corners)}`);
   }

@@ -1,5 +1,6 @@
+import {createTestImaging} from '../../test/support/createTestImaging';
 import {drawPage, printRect} from '../../test/support/drawPage';
-import {createTestImaging, measureRegion} from '../../test/support/imagingHelpers';
+import {measureRegion} from '../../test/support/measureImage';
 import {decodeImage} from './codec';
 import {createRegionJpeg, createThumbnailJpeg} from './derivedImages';
 import {getImageSize} from './imageSize';
@@ -11,7 +12,7 @@ function drawBlackImage(width: number, height: number) {
 }
 
 describe('createThumbnailJpeg', () => {
-  it('shows the top of a tall image at full width', () => {
+  test('shows the top of a tall image at full width', () => {
     const top = printRect({x: 0, y: 0, width: 1800, height: 620}, 'black');
     const image = drawPage([top], {size: {width: 1800, height: 1200}});
 
@@ -21,7 +22,7 @@ describe('createThumbnailJpeg', () => {
     expect(measureRegion(thumbnail).lightest).toBeLessThan(5);
   });
 
-  it('centers a short image on white', () => {
+  test('centers a short image on white', () => {
     const thumbnail = decodeImage(imaging, createThumbnailJpeg(imaging, drawBlackImage(600, 40)));
 
     expect(measureRegion(thumbnail, {x: 0, y: 0, width: 600, height: 70}).darkest).toBeGreaterThan(
@@ -34,7 +35,7 @@ describe('createThumbnailJpeg', () => {
 });
 
 describe('createRegionJpeg', () => {
-  it('holds the region alone, inside a white margin', () => {
+  test('holds the region alone, inside a white margin', () => {
     const rect = {x: 0.25, y: 0.5, w: 0.2, h: 0.08};
 
     const region = decodeImage(imaging, createRegionJpeg(imaging, drawBlackImage(200, 100), rect));

@@ -1,3 +1,4 @@
+import {cleanPage} from '../../test/support/cleanPage';
 import {
   drawPage,
   printQuestion,
@@ -5,7 +6,7 @@ import {
   printText,
   writeWithPen,
 } from '../../test/support/drawPage';
-import {cleanPage, measureRegion} from '../../test/support/imagingHelpers';
+import {measureRegion} from '../../test/support/measureImage';
 
 // "2x=36" and a tick, in the lower right of the page.
 const WORKING =
@@ -21,7 +22,7 @@ const CIRCLE_AROUND_B = 'M70 186 C40 176 22 200 31 222 C42 246 84 238 85 209 C84
 const LETTER_B_RECT = {x: 47, y: 198, width: 26, height: 25};
 
 describe('handwriting removal with the bundled model', () => {
-  it.each([
+  test.each([
     ['black', '#26241F'],
     ['blue', '#27408F'],
     ['red', '#C8302B'],
@@ -34,7 +35,7 @@ describe('handwriting removal with the bundled model', () => {
     expect(measureRegion(image, WORKING_RECT).darkCount).toBeLessThan(0.05 * penPixelCount);
   });
 
-  it('keeps the letter of a circled option', async () => {
+  test('keeps the letter of a circled option', async () => {
     const unmarked = await cleanPage(drawPage([printQuestion(), ...OPTIONS]));
     const page = drawPage([printQuestion(), ...OPTIONS, writeWithPen(CIRCLE_AROUND_B)]);
 
@@ -45,7 +46,7 @@ describe('handwriting removal with the bundled model', () => {
     );
   });
 
-  it('keeps a decimal point beside handwriting', async () => {
+  test('keeps a decimal point beside handwriting', async () => {
     const point = {x: 163, y: 237, width: 3, height: 3};
     const number = [printText('3', 144, 240), printRect(point), printText('5', 168, 240)];
 
@@ -56,7 +57,7 @@ describe('handwriting removal with the bundled model', () => {
     expect(measureRegion(image, point).lightest).toBeLessThan(60);
   });
 
-  it('removes nothing from a page without handwriting', async () => {
+  test('removes nothing from a page without handwriting', async () => {
     const marks = [printQuestion(), ...OPTIONS];
     const expectedCount = measureRegion(await cleanPage(drawPage(marks))).darkCount;
 

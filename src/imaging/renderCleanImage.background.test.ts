@@ -1,3 +1,4 @@
+import {cleanPage} from '../../test/support/cleanPage';
 import {
   drawPage,
   multiplyRect,
@@ -6,7 +7,7 @@ import {
   printText,
   QUESTION_RECT,
 } from '../../test/support/drawPage';
-import {cleanPage, measureMaxDifference, measureRegion} from '../../test/support/imagingHelpers';
+import {measureMaxDifference, measureRegion} from '../../test/support/measureImage';
 
 const BLANK_RECT = {x: 0, y: 110, width: 480, height: 210};
 const FILL_RECT = {x: 140, y: 140, width: 200, height: 130};
@@ -14,27 +15,27 @@ const FILL_INTERIOR = {x: 146, y: 146, width: 188, height: 118};
 const SHADOW = multiplyRect({x: 200, y: -40, width: 400, height: 400}, '#66626E', 4);
 
 describe('background cleaning without the model', () => {
-  it('turns tinted paper white and print black', async () => {
+  test('turns tinted paper white and print black', async () => {
     const image = await cleanPage(drawPage([printQuestion()]));
 
     expect(measureRegion(image, BLANK_RECT).darkest).toBeGreaterThan(250);
     expect(measureRegion(image, QUESTION_RECT).darkest).toBeLessThan(10);
   });
 
-  it('removes a hard shadow and its edge', async () => {
+  test('removes a hard shadow and its edge', async () => {
     const image = await cleanPage(drawPage([printQuestion(), SHADOW]));
 
     expect(measureRegion(image, BLANK_RECT).darkest).toBeGreaterThan(245);
   });
 
-  it('keeps the print inside a shadow', async () => {
+  test('keeps the print inside a shadow', async () => {
     const lit = await cleanPage(drawPage([printQuestion()]));
     const shaded = await cleanPage(drawPage([printQuestion(), SHADOW]));
 
     expect(measureRegion(shaded).darkCount / measureRegion(lit).darkCount).toBeCloseTo(1, 1);
   });
 
-  it('removes show-through from the other side of the sheet', async () => {
+  test('removes show-through from the other side of the sheet', async () => {
     const showThrough = printText('the reverse side', 40, 200, '#C8C1B0');
 
     const image = await cleanPage(drawPage([printQuestion(), showThrough]));
@@ -42,13 +43,13 @@ describe('background cleaning without the model', () => {
     expect(measureRegion(image, BLANK_RECT).darkest).toBeGreaterThan(250);
   });
 
-  it('darkens faint print at the default setting', async () => {
+  test('darkens faint print at the default setting', async () => {
     const image = await cleanPage(drawPage([printQuestion('#9C9789')]));
 
     expect(measureRegion(image, QUESTION_RECT).darkest).toBeLessThan(30);
   });
 
-  it('keeps a decimal point', async () => {
+  test('keeps a decimal point', async () => {
     const point = {x: 300, y: 200, width: 2, height: 2};
 
     const image = await cleanPage(drawPage([printQuestion(), printRect(point), SHADOW]));
@@ -56,7 +57,7 @@ describe('background cleaning without the model', () => {
     expect(measureRegion(image, point).lightest).toBeLessThan(60);
   });
 
-  it('keeps a thin grey line', async () => {
+  test('keeps a thin grey line', async () => {
     const line = {x: 40, y: 200, width: 400, height: 1};
 
     const image = await cleanPage(drawPage([printQuestion(), printRect(line, '#807C71')]));
@@ -64,13 +65,13 @@ describe('background cleaning without the model', () => {
     expect(measureRegion(image, line).lightest).toBeLessThan(190);
   });
 
-  it('keeps a solid fill solid', async () => {
+  test('keeps a solid fill solid', async () => {
     const image = await cleanPage(drawPage([printQuestion(), printRect(FILL_RECT)]));
 
     expect(measureRegion(image, FILL_INTERIOR).lightest).toBeLessThan(50);
   });
 
-  it('keeps light shading as an even grey', async () => {
+  test('keeps light shading as an even grey', async () => {
     const image = await cleanPage(drawPage([printQuestion(), printRect(FILL_RECT, '#AAA596')]));
 
     const {darkest, lightest} = measureRegion(image, FILL_INTERIOR);
@@ -78,7 +79,7 @@ describe('background cleaning without the model', () => {
     expect(lightest).toBeLessThan(225);
   });
 
-  it('keeps the tones of a picture in order', async () => {
+  test('keeps the tones of a picture in order', async () => {
     const bands = ['#202020', '#484848', '#707070', '#989898'].map((color, index) => ({
       color,
       rect: {x: 120 + index * 60, y: 140, width: 60, height: 130},
@@ -91,7 +92,7 @@ describe('background cleaning without the model', () => {
     expect(Math.min(...steps)).toBeGreaterThan(35);
   });
 
-  it('removes highlighter and keeps the text under it', async () => {
+  test('removes highlighter and keeps the text under it', async () => {
     const highlighter = multiplyRect({x: 16, y: 22, width: 420, height: 34}, '#FFF23C');
 
     const image = await cleanPage(drawPage([printQuestion(), highlighter]), {keepsColors: true});
@@ -101,14 +102,14 @@ describe('background cleaning without the model', () => {
     expect(measureRegion(image, {x: 20, y: 24, width: 340, height: 30}).darkest).toBeLessThan(30);
   });
 
-  it('turns a dark screenshot into dark text on white', async () => {
+  test('turns a dark screenshot into dark text on white', async () => {
     const image = await cleanPage(drawPage([printQuestion('#EEEEEE')], {paperColor: '#15171C'}));
 
     expect(measureRegion(image, BLANK_RECT).darkest).toBeGreaterThan(250);
     expect(measureRegion(image, QUESTION_RECT).darkest).toBeLessThan(10);
   });
 
-  it('does not mistake a dim photo for a dark screenshot', async () => {
+  test('does not mistake a dim photo for a dark screenshot', async () => {
     const lightBeam = printRect({x: 400, y: 0, width: 80, height: 320}, '#D0C8B0');
     const page = drawPage([lightBeam, printQuestion('#121210')], {paperColor: '#464238'});
 
@@ -117,7 +118,7 @@ describe('background cleaning without the model', () => {
     expect(measureRegion(image, QUESTION_RECT).mean).toBeGreaterThan(190);
   });
 
-  it('does not invert a question that is mostly a dark picture', async () => {
+  test('does not invert a question that is mostly a dark picture', async () => {
     const greys = ['#101010', '#282828', '#404040', '#585858', '#E0E0E0'];
     const stripes = Array.from({length: 92}, (_, index) =>
       printRect({x: 10 + 5 * index, y: 104, width: 5, height: 210}, greys[index % greys.length]),
@@ -128,7 +129,7 @@ describe('background cleaning without the model', () => {
     expect(measureRegion(image, {x: 211, y: 150, width: 3, height: 100}).mean).toBeLessThan(60);
   });
 
-  it.each([
+  test.each([
     {width: 1, height: 1},
     {width: 2000, height: 3},
     {width: 3, height: 2000},
@@ -142,20 +143,20 @@ describe('background cleaning without the model', () => {
 describe('settings', () => {
   const drawRedFigure = () => drawPage([printQuestion(), printRect(FILL_RECT, '#B02A22')]);
 
-  it('saves grey by default', async () => {
+  test('saves grey by default', async () => {
     const {red, blue} = measureRegion(await cleanPage(drawRedFigure()), FILL_INTERIOR).meanColor;
 
     expect(red).toBe(blue);
   });
 
-  it('keeps a figure’s color with keepsColors', async () => {
+  test('keeps a figure’s color with keepsColors', async () => {
     const image = await cleanPage(drawRedFigure(), {keepsColors: true});
 
     const {red, blue} = measureRegion(image, FILL_INTERIOR).meanColor;
     expect(red - blue).toBeGreaterThan(120);
   });
 
-  it('darkens the page as the threshold rises', async () => {
+  test('darkens the page as the threshold rises', async () => {
     const means = [];
     for (const threshold of [0, 0.5, 1]) {
       means.push(measureRegion(await cleanPage(drawPage([printQuestion()]), {threshold})).mean);
@@ -165,7 +166,7 @@ describe('settings', () => {
     expect(means[1]).toBeGreaterThan(means[2]!);
   });
 
-  it.each([
+  test.each([
     ['a photo', () => drawPage([printQuestion(), printRect(FILL_RECT, '#B02A22'), SHADOW])],
     ['a dark screenshot', () => drawPage([printQuestion('#9CF')], {paperColor: '#15171C'})],
   ])('leaves %s unchanged with cleaning off', async (_, drawCrop) => {

@@ -1,5 +1,6 @@
+import {cleanPage} from '../../test/support/cleanPage';
 import {drawPage, multiplyRect, printQuestion, printRect} from '../../test/support/drawPage';
-import {cleanPage, measureMaxDifference, measureRegion} from '../../test/support/imagingHelpers';
+import {measureMaxDifference, measureRegion} from '../../test/support/measureImage';
 import type {BrushStroke} from '../types/imageEdits';
 
 const MARK_RECT = {x: 120, y: 238, width: 240, height: 4};
@@ -24,13 +25,13 @@ function brushOverMark(tool: BrushStroke['tool']): BrushStroke {
 }
 
 describe('strokes', () => {
-  it('erases under the brush', async () => {
+  test('erases under the brush', async () => {
     const image = await cleanPage(drawMarkedPage(), {strokes: [brushOverMark('erase')]});
 
     expect(measureRegion(image, MARK_HALO).darkest).toBeGreaterThan(250);
   });
 
-  it('erases a dot of the brush’s diameter for a tap', async () => {
+  test('erases a dot of the brush’s diameter for a tap', async () => {
     const tap: BrushStroke = {tool: 'erase', width: 0.05, points: [{x: 0.5, y: 0.75}]};
 
     const image = await cleanPage(drawMarkedPage(), {strokes: [tap]});
@@ -38,7 +39,7 @@ describe('strokes', () => {
     expect(measureRegion(image, {...MARK_RECT, y: 240, height: 1}).darkCount).toBe(240 - 24);
   });
 
-  it('erases exactly the area', async () => {
+  test('erases exactly the area', async () => {
     const rect = {x: 0.5, y: 0.5, w: 0.5, h: 0.5};
 
     const image = await cleanPage(drawMarkedPage(), {strokes: [{tool: 'eraseArea', rect}]});
@@ -46,7 +47,7 @@ describe('strokes', () => {
     expect(measureRegion(image, MARK_RECT).darkCount).toBe(120 * 4);
   });
 
-  it('restores what an earlier stroke erased', async () => {
+  test('restores what an earlier stroke erased', async () => {
     const strokes = [brushOverMark('erase'), brushOverMark('restore')];
 
     const image = await cleanPage(drawMarkedPage(), {strokes});
@@ -54,7 +55,7 @@ describe('strokes', () => {
     expect(measureRegion(image, MARK_RECT).lightest).toBeLessThan(30);
   });
 
-  it('restores what the mask removed', async () => {
+  test('restores what the mask removed', async () => {
     const strokes = [brushOverMark('restore')];
 
     const image = await cleanPage(drawMarkedPage(), {strokes, mask: drawMask(HANDWRITING)});
@@ -62,7 +63,7 @@ describe('strokes', () => {
     expect(measureRegion(image, MARK_RECT).lightest).toBeLessThan(30);
   });
 
-  it('restores a mark too faint for the threshold', async () => {
+  test('restores a mark too faint for the threshold', async () => {
     const page = drawPage([printQuestion(), printRect(MARK_RECT, '#B4AE9E')]);
 
     const image = await cleanPage(page, {strokes: [brushOverMark('restore')], threshold: 0.3});
@@ -70,7 +71,7 @@ describe('strokes', () => {
     expect(measureRegion(image, MARK_RECT).lightest).toBeLessThan(225);
   });
 
-  it('erases with the surrounding paper color when cleaning is off', async () => {
+  test('erases with the surrounding paper color when cleaning is off', async () => {
     const shadow = multiplyRect({x: 240, y: -90, width: 400, height: 500}, '#999999', 20);
     const page = drawPage([printRect(MARK_RECT), shadow]);
 
@@ -84,13 +85,13 @@ describe('strokes', () => {
 });
 
 describe('the mask', () => {
-  it('removes handwriting without a tint', async () => {
+  test('removes handwriting without a tint', async () => {
     const image = await cleanPage(drawMarkedPage(), {mask: drawMask(HANDWRITING)});
 
     expect(measureRegion(image, MARK_HALO).darkest).toBeGreaterThan(250);
   });
 
-  it('removes handwriting when cleaning is off', async () => {
+  test('removes handwriting when cleaning is off', async () => {
     const mask = drawMask(HANDWRITING);
 
     const image = await cleanPage(drawMarkedPage(), {mask, cleansBackground: false});
@@ -98,7 +99,7 @@ describe('the mask', () => {
     expect(measureMaxDifference(image, drawPage([printQuestion()]))).toBeLessThan(4);
   });
 
-  it('keeps handwriting when removesHandwriting is off', async () => {
+  test('keeps handwriting when removesHandwriting is off', async () => {
     const mask = drawMask(HANDWRITING);
 
     const image = await cleanPage(drawMarkedPage(), {mask, removesHandwriting: false});
@@ -106,19 +107,19 @@ describe('the mask', () => {
     expect(measureRegion(image, MARK_RECT).lightest).toBeLessThan(30);
   });
 
-  it('keeps a pixel that is both print and handwriting', async () => {
+  test('keeps a pixel that is both print and handwriting', async () => {
     const image = await cleanPage(drawMarkedPage(), {mask: drawMask('#FFFF00')});
 
     expect(measureRegion(image, MARK_RECT).lightest).toBeLessThan(30);
   });
 
-  it('keeps a black mark that the model overlooked', async () => {
+  test('keeps a black mark that the model overlooked', async () => {
     const image = await cleanPage(drawMarkedPage(), {mask: drawMask('black')});
 
     expect(measureRegion(image, MARK_RECT).lightest).toBeLessThan(60);
   });
 
-  it('whitens a crease when removesHandwriting is off', async () => {
+  test('whitens a crease when removesHandwriting is off', async () => {
     const page = drawPage([printQuestion(), printRect(MARK_RECT, '#8C887C')]);
 
     const image = await cleanPage(page, {mask: drawMask('black'), removesHandwriting: false});
@@ -126,7 +127,7 @@ describe('the mask', () => {
     expect(measureRegion(image, MARK_HALO).darkest).toBeGreaterThan(250);
   });
 
-  it('whitens a stain that looks like shading', async () => {
+  test('whitens a stain that looks like shading', async () => {
     const stain = {x: 140, y: 140, width: 200, height: 130};
     const page = drawPage([printQuestion(), multiplyRect(stain, '#A89070')]);
 
@@ -135,7 +136,7 @@ describe('the mask', () => {
     expect(measureRegion(image, stain).darkest).toBeGreaterThan(245);
   });
 
-  it('protects shading that the crop cuts through', async () => {
+  test('protects shading that the crop cuts through', async () => {
     const shading = {x: 300, y: 160, width: 180, height: 160};
     const page = drawPage([printQuestion(), printRect(shading, '#8C887C')]);
 
@@ -144,7 +145,7 @@ describe('the mask', () => {
     expect(measureRegion(image, shading).lightest).toBeLessThan(190);
   });
 
-  it('keeps all of a pale fill that the model marked only half of', async () => {
+  test('keeps all of a pale fill that the model marked only half of', async () => {
     const shading = {x: 80, y: 170, width: 320, height: 120};
     const page = drawPage([printQuestion(), printRect(shading, '#C0B9A9')]);
 
@@ -153,7 +154,7 @@ describe('the mask', () => {
     expect(measureRegion(image, shading).lightest).toBeLessThan(245);
   });
 
-  it('replaces handwriting on shading with the shading', async () => {
+  test('replaces handwriting on shading with the shading', async () => {
     const shading = {x: 80, y: 170, width: 320, height: 120};
     const page = drawPage([printQuestion(), printRect(shading, '#AAA596'), printRect(MARK_RECT)]);
     const mask = drawPage([printRect(shading, PRINTED_FILL), printRect(MARK_HALO, HANDWRITING)], {

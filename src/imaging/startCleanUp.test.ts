@@ -1,7 +1,8 @@
 import type {SkImage} from '@shopify/react-native-skia';
 
+import {createTestImaging} from '../../test/support/createTestImaging';
 import {drawPage, printQuestion} from '../../test/support/drawPage';
-import {createTestImaging, measureRegion} from '../../test/support/imagingHelpers';
+import {measureRegion} from '../../test/support/measureImage';
 import type {RgbaImage} from '../platform/InferenceRuntime';
 import {listLayerImages} from './analysis/analyzeCrop';
 import {getModelInputSize} from './analysis/segmentHandwriting';
@@ -22,13 +23,13 @@ function isDisposed(image: SkImage) {
 }
 
 describe('startCleanUp', () => {
-  it('offers layers without a mask at once', () => {
+  test('offers layers without a mask at once', () => {
     const job = startCleanUp(setUpImaging().imaging, drawPage([]));
 
     expect(job.getState()).toMatchObject({status: 'segmenting', layers: {mask: null}});
   });
 
-  it('notifies subscribers when the mask arrives', async () => {
+  test('notifies subscribers when the mask arrives', async () => {
     const job = startCleanUp(setUpImaging().imaging, drawPage([]));
     const statuses: string[] = [];
     job.subscribe(() => statuses.push(job.getState().status));
@@ -39,7 +40,7 @@ describe('startCleanUp', () => {
     expect(statuses).toEqual(['ready']);
   });
 
-  it('still resolves with layers when the model fails', async () => {
+  test('still resolves with layers when the model fails', async () => {
     const {imaging, runCleanUpModel} = setUpImaging();
     const error = new Error('Out of memory');
     runCleanUpModel.mockRejectedValue(error);
@@ -50,7 +51,7 @@ describe('startCleanUp', () => {
     expect(job.getState()).toMatchObject({status: 'failed', error});
   });
 
-  it('does not run the model when a mask is saved', () => {
+  test('does not run the model when a mask is saved', () => {
     const {imaging, runCleanUpModel} = setUpImaging();
 
     const job = startCleanUp(imaging, drawPage([]), drawPage([], {paperColor: 'black'}));
@@ -59,7 +60,7 @@ describe('startCleanUp', () => {
     expect(runCleanUpModel).not.toHaveBeenCalled();
   });
 
-  it('inverts a dark screenshot before the model', () => {
+  test('inverts a dark screenshot before the model', () => {
     const {imaging, runCleanUpModel} = setUpImaging();
 
     startCleanUp(imaging, drawPage([printQuestion('white')], {paperColor: 'black'}));
@@ -68,7 +69,7 @@ describe('startCleanUp', () => {
     expect(measureRegion(modelInput).mean).toBeGreaterThan(230);
   });
 
-  it('disposes of the images of both the first and the final layers', async () => {
+  test('disposes of the images of both the first and the final layers', async () => {
     const job = startCleanUp(setUpImaging().imaging, drawPage([]));
     const images = [job.getState().layers, await job.waitForLayers()].flatMap(listLayerImages);
 
@@ -77,7 +78,7 @@ describe('startCleanUp', () => {
     expect(images.filter(image => !isDisposed(image))).toHaveLength(0);
   });
 
-  it('rejects a waiting caller when disposed while the model runs', async () => {
+  test('rejects a waiting caller when disposed while the model runs', async () => {
     const job = startCleanUp(setUpImaging().imaging, drawPage([]));
     const layers = job.waitForLayers();
 
@@ -88,7 +89,7 @@ describe('startCleanUp', () => {
 });
 
 describe('getModelInputSize', () => {
-  it.each([
+  test.each([
     [
       {width: 1000, height: 310},
       {width: 992, height: 320},

@@ -3,8 +3,6 @@ import {analyzeCrop, applyMask, listLayerImages, type CleanUpLayers} from './ana
 import {segmentHandwriting} from './analysis/segmentHandwriting';
 import type {ImagingContext} from './ImagingContext';
 
-export type {CleanUpLayers};
-
 export interface CleanUpState {
   /** After `failed`, the layers still clean the background; they have no mask. */
   status: 'segmenting' | 'ready' | 'failed';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {
-  approximate,
+  matchApproximately,
   isInsideImage,
   PROPERTY_OPTIONS,
   quadArbitrary,
@@ -48,7 +48,7 @@ test('erased areas and option boxes follow a changed crop', () => {
   capture.setCropCorners(TOP_HALF);
   const {edits, answerStore} = confirmCrop();
 
-  const expected = [{rect: approximate({x: 0.1, y: 0.2, w: 0.4, h: 0.4})}];
+  const expected = [{rect: matchApproximately({x: 0.1, y: 0.2, w: 0.4, h: 0.4})}];
   expect(edits).toMatchObject({settings: CHANGED_SETTINGS, strokes: expected});
   expect(answerStore.getState().options).toMatchObject(expected);
 });

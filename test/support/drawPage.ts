@@ -14,7 +14,7 @@ import path from 'node:path';
 
 import {renderImage} from '../../src/imaging/renderImage';
 import type {Size} from '../../src/types/geometry';
-import {createTestImaging} from './imagingHelpers';
+import {createTestImaging} from './createTestImaging';
 
 export const PAGE_SIZE: Size = {width: 480, height: 320};
 export const PAPER_COLOR = '#D9D2BF';

@@ -43,7 +43,7 @@ export function isInsideImage({x, y}: Point): boolean {
 }
 
 /** Returns a matcher for `value` that allows a rounding error in each of its numbers. */
-export function approximate<Value extends object>(value: Value): Value {
+export function matchApproximately<Value extends object>(value: Value): Value {
   return JSON.parse(JSON.stringify(value), (_, field) =>
     typeof field === 'number' ? expect.closeTo(field, 5) : field,
   );

@@ -2,8 +2,8 @@ import {mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
+import {createTestImaging} from '../../test/support/createTestImaging';
 import {createTestPhoto} from '../../test/support/createTestPhoto';
-import {createTestImaging} from '../../test/support/imagingHelpers';
 import {cleanDirectory} from './cleanDirectory';
 import {listImageFiles} from './listImageFiles';
 
@@ -36,25 +36,25 @@ async function cleanFiles(files: Record<string, Uint8Array | string>, target = o
 }
 
 describe('cleanDirectory', () => {
-  it('writes a JPEG under the same relative name, and skips labels', async () => {
+  test('writes a JPEG under the same relative name, and skips labels', async () => {
     await cleanFiles({'maths/a.png': PHOTO, 'maths/a.labels.png': PHOTO});
 
     expect(listImageFiles(outputDirectory)).toEqual([path.join('maths', 'a.jpg')]);
   });
 
-  it('continues after an undecodable file', async () => {
+  test('continues after an undecodable file', async () => {
     const errorMessages = await cleanFiles({'a.jpg': 'text', 'b.jpg': PHOTO});
 
     expect(errorMessages).toEqual([expect.stringMatching(/isn’t an image/), null]);
   });
 
-  it('never overwrites an input', async () => {
+  test('never overwrites an input', async () => {
     await cleanFiles({'a.jpg': PHOTO}, inputDirectory);
 
     expect(readFileSync(path.join(inputDirectory, 'a.jpg')).equals(PHOTO)).toBe(true);
   });
 
-  it('reports two inputs that share an output name', async () => {
+  test('reports two inputs that share an output name', async () => {
     const errorMessages = await cleanFiles({'a.jpg': PHOTO, 'a.png': PHOTO});
 
     expect(errorMessages).toEqual([null, expect.stringMatching(/the output of a\.jpg/)]);

@@ -1,9 +1,9 @@
 import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
+import {getErrorMessage} from '../../src/domain/UserError';
 import type {ImagingContext} from '../../src/imaging/ImagingContext';
 import {cleanPhoto} from './cleanPhoto';
 import {listImageFiles, replaceExtension} from './listImageFiles';
-import {getErrorMessage} from './runCommand';
 
 export interface FileResult {
   /** Relative to the input directory. */

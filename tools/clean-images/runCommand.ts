@@ -1,6 +1,4 @@
-export function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}
+import {getErrorMessage} from '../../src/domain/UserError';
 
 /** Runs a command-line entry point. A failure prints its message and sets the exit code to 1. */
 export function runCommand(main: () => Promise<void>): void {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {
-  approximate,
+  matchApproximately,
   createPointArbitrary,
   PROPERTY_OPTIONS,
 } from '../../../test/support/geometryArbitraries';
@@ -30,7 +30,7 @@ test('the content under the fingers follows them', () => {
 
   const frame = getZoomedFrame(LAYOUT, pinchTransform(LAYOUT, IDENTITY_TRANSFORM, from, to, 4));
 
-  expect(toContentPoint(frame, to)).toEqual(approximate({x: 0.35, y: 0.4}));
+  expect(toContentPoint(frame, to)).toEqual(matchApproximately({x: 0.35, y: 0.4}));
 });
 
 test('after any pinches the content covers its fitted frame, at most at the maximum scale', () => {

@@ -1,3 +1,4 @@
+import {clampValue} from '../../domain/clampValue';
 import type {RgbaImage} from '../../platform/InferenceRuntime';
 import {getLuminance} from '../pixels';
 
@@ -34,7 +35,7 @@ export function isDarkPage(samples: RgbaImage): boolean {
       const median = luminances[luminances.length >> 1]!;
       const lightContrast = luminances[luminances.length - 1]! - median;
       const darkContrast = median - luminances[0]!;
-      voteBalance += Math.max(-MAX_VOTE, Math.min(MAX_VOTE, lightContrast - darkContrast));
+      voteBalance += clampValue(lightContrast - darkContrast, -MAX_VOTE, MAX_VOTE);
       const isFlat = median - luminances[luminances.length >> 3]! <= MAX_GROUND_SPREAD;
       darkTileBalance += isFlat && median < MAX_DARK_MEDIAN ? 1 : -1;
     }

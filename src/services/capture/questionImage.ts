@@ -1,9 +1,10 @@
+import type {CleanUpLayers} from '../../imaging/analysis/analyzeCrop';
 import {encodeJpeg, encodeMask} from '../../imaging/codec';
 import {createThumbnailJpeg} from '../../imaging/derivedImages';
 import {getImageSize} from '../../imaging/imageSize';
 import {renderCleanImage} from '../../imaging/renderCleanImage';
 import {consumeImage} from '../../imaging/renderImage';
-import type {CleanUpJob, CleanUpLayers} from '../../imaging/startCleanUp';
+import type {CleanUpJob} from '../../imaging/startCleanUp';
 import type {ImageEdits} from '../../types/imageEdits';
 import type {EncodedQuestionImage} from '../../types/library';
 import {getImagingContext} from '../getImagingContext';

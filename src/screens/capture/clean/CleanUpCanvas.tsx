@@ -5,7 +5,7 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useDerivedValue, type SharedValue} from 'react-native-reanimated';
 
 import {useZoomTransform} from '../../../components/zoom/useZoomTransform';
-import type {CleanUpLayers} from '../../../imaging/startCleanUp';
+import type {CleanUpLayers} from '../../../imaging/analysis/analyzeCrop';
 import {SPACING} from '../../../theme/tokens';
 import type {ImageEdits, Stroke} from '../../../types/imageEdits';
 import {StrokeOutline} from './StrokeOutline';

@@ -6,8 +6,8 @@ import {Dimensions} from 'react-native';
 import {GestureHandlerRootView, State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
+import {createTestImaging} from '../../../../test/support/createTestImaging';
 import {drawPage} from '../../../../test/support/drawPage';
-import {createTestImaging} from '../../../../test/support/imagingHelpers';
 import {DEFAULT_CLEAN_UP_SETTINGS} from '../../../imaging/defaultSettings';
 import {startCleanUp} from '../../../imaging/startCleanUp';
 import type {RgbaImage} from '../../../platform/InferenceRuntime';

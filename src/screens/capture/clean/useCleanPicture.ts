@@ -3,8 +3,8 @@ import {useEffect, useMemo} from 'react';
 import {useDerivedValue, type DerivedValue} from 'react-native-reanimated';
 import {scheduleOnUI} from 'react-native-worklets';
 
+import type {CleanUpLayers} from '../../../imaging/analysis/analyzeCrop';
 import {createCleanScene, disposeCleanScene, drawCleanImage} from '../../../imaging/drawCleanImage';
-import type {CleanUpLayers} from '../../../imaging/startCleanUp';
 import type {ImageEdits} from '../../../types/imageEdits';
 
 /** Records the cleaned page, in pixels of the crop, on the UI thread whenever `edits` change. */

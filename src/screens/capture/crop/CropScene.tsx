@@ -2,7 +2,7 @@ import {Group, Path, Picture, type SkPicture} from '@shopify/react-native-skia';
 import type {ReactElement} from 'react';
 import {useDerivedValue, type DerivedValue} from 'react-native-reanimated';
 
-import {WHOLE_IMAGE} from '../../../domain/suggestRegion';
+import {WHOLE_IMAGE} from '../../../domain/quad';
 import {PAPER_COLORS} from '../../../theme/tokens';
 import type {Frame, Quad} from '../../../types/geometry';
 import {formatOutlines, toViewportQuad} from './cropPaths';

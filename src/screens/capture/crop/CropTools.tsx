@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {ToolButton} from '../../../components/ToolButton';
-import {WHOLE_IMAGE} from '../../../domain/suggestRegion';
+import {WHOLE_IMAGE} from '../../../domain/quad';
 import {
   rotatePhoto,
   setCropCorners,

@@ -1,13 +1,12 @@
 import fc from 'fast-check';
 
 import {
-  approximate,
+  matchApproximately,
   createPointArbitrary,
   PROPERTY_OPTIONS,
   rectArbitrary,
 } from '../../../../test/support/geometryArbitraries';
-import {getRectCorners} from '../../../domain/quad';
-import {WHOLE_IMAGE} from '../../../domain/suggestRegion';
+import {getRectCorners, WHOLE_IMAGE} from '../../../domain/quad';
 import type {CropMode} from '../../../stores/captureStore';
 import type {Point, Quad} from '../../../types/geometry';
 import {beginCropDrag, computeDraggedCorners} from './cropDrag';
@@ -21,7 +20,7 @@ function dragCrop(mode: CropMode, corners: Quad, start: Point, end: Point) {
 
 test('a handle moves by the displacement of a finger that is beside it', () => {
   expect(dragCrop('box', BOX, {x: 315, y: 210}, {x: 355, y: 250})).toEqual(
-    approximate(getRectCorners({x: 0.25, y: 0.25, w: 0.6, h: 0.35})),
+    matchApproximately(getRectCorners({x: 0.25, y: 0.25, w: 0.6, h: 0.35})),
   );
 });
 
@@ -32,7 +31,7 @@ test('no touch makes the crop jump', () => {
     fc.property(modeArbitrary, rectArbitrary, createPointArbitrary(0, 400), (mode, rect, touch) => {
       const corners = getRectCorners(rect);
 
-      expect(dragCrop(mode, corners, touch, touch) ?? corners).toEqual(approximate(corners));
+      expect(dragCrop(mode, corners, touch, touch) ?? corners).toEqual(matchApproximately(corners));
     }),
     PROPERTY_OPTIONS,
   );
@@ -54,24 +53,24 @@ test('a drag inside a box around the whole photo draws a new one', () => {
 
 test('a question at the very top of an uncropped photo can be drawn around', () => {
   expect(dragCrop('box', WHOLE_IMAGE, {x: 50, y: 10}, {x: 350, y: 110})).toEqual(
-    approximate(getRectCorners({x: 0.125, y: 0.025, w: 0.75, h: 0.25})),
+    matchApproximately(getRectCorners({x: 0.125, y: 0.025, w: 0.75, h: 0.25})),
   );
 });
 
 test('a question beside an edge handle of an uncropped photo can be drawn around', () => {
   expect(dragCrop('box', WHOLE_IMAGE, {x: 20, y: 200}, {x: 360, y: 260})).toEqual(
-    approximate(getRectCorners({x: 0.05, y: 0.5, w: 0.85, h: 0.15})),
+    matchApproximately(getRectCorners({x: 0.05, y: 0.5, w: 0.85, h: 0.15})),
   );
 });
 
 test('an edge handle of an uncropped photo moves its edge', () => {
   expect(dragCrop('box', WHOLE_IMAGE, {x: 5, y: 200}, {x: 105, y: 210})).toEqual(
-    approximate(getRectCorners({x: 0.25, y: 0, w: 0.75, h: 1})),
+    matchApproximately(getRectCorners({x: 0.25, y: 0, w: 0.75, h: 1})),
   );
 });
 
 test('a drag far from the quad moves its nearest corner', () => {
   expect(dragCrop('corners', BOX, {x: 20, y: 20}, {x: 60, y: 20})).toEqual(
-    approximate([{x: 0.35, y: 0.25}, ...BOX.slice(1)]),
+    matchApproximately([{x: 0.35, y: 0.25}, ...BOX.slice(1)]),
   );
 });

@@ -1,42 +1,7 @@
-import {Skia, type SkImage, type SkRect} from '@shopify/react-native-skia';
+import type {SkImage, SkRect} from '@shopify/react-native-skia';
 
-import type {DeviceState} from '../../dev/fakes/DeviceState';
-import {DEFAULT_CLEAN_UP_SETTINGS} from '../../src/imaging/defaultSettings';
 import {getImageSize} from '../../src/imaging/imageSize';
-import type {ImagingContext} from '../../src/imaging/ImagingContext';
 import {CHANNEL_COUNT, getLuminance, getRgbaInfo} from '../../src/imaging/pixels';
-import {renderCleanImage} from '../../src/imaging/renderCleanImage';
-import {startCleanUp} from '../../src/imaging/startCleanUp';
-import type {CleanUpSettings, Stroke} from '../../src/types/imageEdits';
-import {createTestAdapters} from './createTestAdapters';
-
-export function createTestImaging(device?: Partial<DeviceState>): ImagingContext {
-  const {surfaceFactory, inferenceRuntime} = createTestAdapters(device);
-  return {skia: Skia, surfaceFactory, inferenceRuntime};
-}
-
-interface CleanOptions extends Partial<CleanUpSettings> {
-  strokes?: Stroke[];
-  /** A drawn mask, or `model` to run the real model. By default the shader works alone. */
-  mask?: SkImage | 'model';
-}
-
-/** Returns the image that saving `crop` would store. It consumes `crop` and `mask`. */
-export async function cleanPage(
-  crop: SkImage,
-  {strokes = [], mask, ...settings}: CleanOptions = {},
-): Promise<SkImage> {
-  const imaging = createTestImaging({failsInference: mask !== 'model'});
-  const job = startCleanUp(imaging, crop, mask === 'model' ? null : mask);
-  const layers = await job.waitForLayers();
-  if (mask === 'model' && layers.mask === null) {
-    throw job.getState().error;
-  }
-  const edits = {settings: {...DEFAULT_CLEAN_UP_SETTINGS, ...settings}, strokes};
-  const image = renderCleanImage(imaging, layers, edits);
-  job.dispose();
-  return image;
-}
 
 /** Values are 0–255. `darkCount` is the number of pixels below half brightness. */
 export interface RegionStatistics {
