@@ -125,13 +125,9 @@ describe('composeEmail', () => {
     );
   });
 
-  test('opens the share sheet on Android without Gmail', async () => {
+  test('reports no mail app on Android without Gmail', async () => {
     setAndroidPlatform();
     mockNativeShare.isPackageInstalled.mockResolvedValue(false);
-    mockNativeShare.open.mockResolvedValue({success: false});
-    await nativeShareService.composeEmail(DRAFT);
-    expect(mockNativeShare.open).toHaveBeenCalledWith(
-      expect.objectContaining({subject: 'Workbook', url: FILE_URI}),
-    );
+    expect(await nativeShareService.composeEmail(DRAFT)).toBe('noMailApp');
   });
 });

@@ -68,14 +68,12 @@ export const nativeShareService: ShareService = {
   },
 
   async composeEmail(draft) {
-    const options = getEmailOptions(draft);
     if (await isGmailMissing()) {
-      await openShareSheet(options);
-      return 'opened';
+      return 'noMailApp';
     }
     try {
       // On iOS the result's `success` is false even though the composer opened.
-      await Share.shareSingle({...options, social: Social.Email});
+      await Share.shareSingle({...getEmailOptions(draft), social: Social.Email});
       return 'opened';
     } catch (error) {
       if (hasErrorCode(error, NO_MAIL_ACCOUNT_CODE)) {

@@ -74,7 +74,7 @@ export function useWorkbookExport(workbook: Workbook): WorkbookExport {
       attachment: pdf,
     });
     if (outcome === 'noMailApp') {
-      showToast('No mail app is set up. Choose another way to send the PDF.');
+      showToast('No mail app could be opened. Choose an app to send the PDF with.');
       await shareService.shareFile(pdf);
     }
   }
