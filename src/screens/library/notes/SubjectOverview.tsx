@@ -5,6 +5,7 @@ import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {Card} from '../../../components/Card';
 import {StatisticRow} from '../../../components/StatisticRow';
+import {inflectNoun} from '../../../domain/formatCount';
 import {getReviewCount} from '../../../domain/questionCounts';
 import type {RootNavigation} from '../../../navigation/types';
 import {SPACING} from '../../../theme/tokens';
@@ -18,7 +19,7 @@ export function SubjectOverview({subject}: {subject: SubjectSummary}): ReactElem
     <Card gap={SPACING.lg}>
       <StatisticRow
         statistics={[
-          {value: questionCount, label: questionCount === 1 ? 'Question' : 'Questions'},
+          {value: questionCount, label: inflectNoun(questionCount, 'Question')},
           {value: getReviewCount(subject), label: 'To review', color: 'primary'},
           {value: masteredCount, label: 'Mastered', color: 'success'},
         ]}
