@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {useTheme} from '../theme/ThemeProvider';
 import {RADIUS, SPACING, TOUCH_TARGET_SIZE, type ColorName} from '../theme/tokens';
@@ -26,7 +26,7 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   icon?: IconName;
   disabled?: boolean;
-  /** Shows a spinner in place of the icon and ignores presses. */
+  /** Shows a spinner in place of the content, at an unchanged width, and ignores presses. */
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -50,14 +50,13 @@ export function Button({
       onPress={() => !isBusy && onPress()}
       style={[styles.button, background && {backgroundColor: colors[background]}, style]}
     >
-      {isBusy ? (
-        <ActivityIndicator color={colors[foreground]} />
-      ) : (
-        icon && <Icon name={icon} size={20} color={foreground} />
-      )}
-      <Text variant="label" color={foreground} isCentered style={styles.title}>
-        {title}
-      </Text>
+      <View style={[styles.content, isBusy && styles.invisible]}>
+        {icon && <Icon name={icon} size={20} color={foreground} />}
+        <Text variant="label" color={foreground} isCentered style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      {isBusy && <ActivityIndicator color={colors[foreground]} style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
 }
@@ -67,11 +66,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.button,
   },
+  content: {flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  invisible: {opacity: 0},
   title: {flexShrink: 1},
 });
