@@ -4,12 +4,13 @@ import {decodeImage} from '../../imaging/codec';
 import type {PhotoPickResult} from '../../platform/ImagePicker';
 import {getImagingContext} from '../getImagingContext';
 import type {ServiceContext} from '../ServiceContext';
+import {createTemporaryDirectory} from '../temporaryFiles';
 
 export const MAX_PHOTO_COUNT = 20;
 
 export type PhotoSource = 'camera' | 'gallery';
 
-export async function pickPhotos(
+async function openPicker(
   {imagePicker, permissions}: ServiceContext,
   source: PhotoSource,
   selectionLimit: number,
@@ -21,6 +22,25 @@ export async function pickPhotos(
   return permission === 'granted' ? imagePicker.takePhoto() : {status: 'permissionDenied'};
 }
 
+/** The picked files go to a temporary directory, so that none outlasts an interrupted capture. */
+export async function pickPhotos(
+  context: ServiceContext,
+  source: PhotoSource,
+  selectionLimit: number,
+): Promise<PhotoPickResult> {
+  const directory = await createTemporaryDirectory(context);
+  const result = await openPicker(context, source, selectionLimit);
+  if (result.status !== 'picked') {
+    return result;
+  }
+  const moves = result.paths.map(async (pickedPath, index) => {
+    const path = `${directory}/photo-${index}`;
+    await context.fileStorage.moveFile(pickedPath, path);
+    return path;
+  });
+  return {status: 'picked', paths: await Promise.all(moves)};
+}
+
 /** Decodes a picked file and deletes it, since it may hold a location. The caller disposes the image. */
 export async function openPickedPhoto(context: ServiceContext, path: string): Promise<SkImage> {
   try {
@@ -30,7 +50,7 @@ export async function openPickedPhoto(context: ServiceContext, path: string): Pr
   }
 }
 
-/** Never rejects: the files are in the cache, which the system clears. */
+/** Never rejects: the next launch deletes a file that remains. */
 export async function deletePickedPhotos(
   {fileStorage}: ServiceContext,
   paths: readonly string[],
