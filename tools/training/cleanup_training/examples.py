@@ -7,6 +7,8 @@ import cv2
 import numpy as np
 
 from .camera import photograph_patch
+from .generator.arithmetic import write_arithmetic
+from .generator.canvas import EM, Box
 from .inks import BLACK_PEN, sample_accent_color, sample_pen_color
 from .pages import LIGHT_FILL_LEVEL, Page, Patch, Target, cut_patch, get_darkness, grow_mask
 from .sampling import (
@@ -21,7 +23,7 @@ from .sampling import (
 )
 
 REAL_GLYPH_HEIGHT = 22
-REAL_PAGE_SHARE = 0.58
+REAL_PAGE_SHARE = 0.6
 # Where real patches are centred, each with equal probability.
 POINT_GETTERS: tuple[Callable[[Page], Array], ...] = (
     lambda page: page.handwriting_points,
@@ -84,6 +86,19 @@ def cut_real_patch(random: Random, corpus: Corpus, size: int, scale: float) -> P
     return patch
 
 
+def lay_strokes(patch: Patch, strokes: Array, coverage: Array, color: Array) -> None:
+    """Ink `patch` by `coverage`, and label the mask `strokes` as handwriting except on print."""
+    is_light = patch.image[..., 1] > LIGHT_FILL_LEVEL
+    is_light_fill = is_light & (patch.targets[..., Target.FILL] > 0.5)
+    is_print = patch.targets[..., Target.PRINT] > 0.5
+    is_print_edge = is_print & grow_mask(~is_print, 1)
+    patch.image *= apply_color(coverage, color)
+    patch.targets[(strokes > 0.5) & ~is_print] = (1, 0, 0, 1)
+    patch.targets[(strokes > 0.5) & is_light_fill] = (1, 0, 1, 1)
+    # Under a stroke, the faint edge of print could be either class.
+    patch.targets[(coverage > 0.2) & is_print_edge, Target.KNOWN] = 0
+
+
 def add_real_handwriting(random: Random, corpus: Corpus, patch: Patch, scale: float) -> None:
     """Lay the pen strokes of a random real page over `patch`, in a random pen colour."""
     page = choose_real_page(random, corpus, lambda page: page.handwriting_points)
@@ -96,19 +111,24 @@ def add_real_handwriting(random: Random, corpus: Corpus, patch: Patch, scale: fl
     if is_drawn(random, 0.45):  # A gel pen is as thick and dense as bold print.
         coverage = np.minimum(blur_image(coverage, 0.7) * random.uniform(1.3, 2.4), 1)
         strokes = np.maximum(strokes, coverage > 0.2)
-    is_light = patch.image[..., 1] > LIGHT_FILL_LEVEL
-    is_light_fill = is_light & (patch.targets[..., Target.FILL] > 0.5)
     if is_drawn(random, 0.25):  # Pencil lead catches on the grain of the paper.
         coverage *= np.clip(0.75 + sample_noise(random, coverage.shape, 2) * 0.25, 0.15, 1)
-    patch.image *= apply_color(coverage, sample_pen_color(random))
+    lay_strokes(patch, strokes, coverage, sample_pen_color(random))
 
-    # A stroke that darkens only the halo of print is erased there; the print's core stays.
-    is_print = patch.targets[..., Target.PRINT] > 0.5
-    is_core = ~grow_mask(~is_print, 1)
-    is_stroke = (strokes > 0.5) & ~is_print
-    patch.targets[is_stroke] = (1, 0, 0, 1)
-    patch.targets[(strokes > 0.5) & is_light_fill] = (1, 0, 1, 1)
-    patch.targets[(coverage > 0.2) & is_print & ~is_core, Target.KNOWN] = 0
+
+def add_neat_arithmetic(random: Random, patch: Patch) -> None:
+    """Write even digits in the gaps of `patch`, mostly in the black of its print."""
+    size = len(patch.image)
+    layer_size = int(size * random.uniform(1.3, 1.9))
+    layer = np.zeros((layer_size, layer_size), np.uint8)
+    left, top = random.uniform(0, 0.4, 2) * layer_size
+    write_arithmetic(random, layer, Box(left, top, left + 8 * EM, top + 4 * EM))
+    coverage = cv2.resize(layer, (size, size), interpolation=cv2.INTER_AREA) * np.float32(1 / 255)
+    strokes = drop_colliding_strokes(grow_mask(coverage > 0.3, 1), patch)
+    color = (
+        np.full(3, random.uniform(0, 0.25)) if is_drawn(random, 0.8) else sample_pen_color(random)
+    )
+    lay_strokes(patch, strokes, coverage * strokes, color)
 
 
 def add_show_through(random: Random, corpus: Corpus, patch: Patch, scale: float) -> None:
@@ -132,6 +152,8 @@ def create_example(random: Random, corpus: Corpus, size: int) -> tuple[Array, Ar
         overlay_probability = 0.35
     if is_drawn(random, overlay_probability):
         add_real_handwriting(random, corpus, patch, sample_log_uniform(random, 0.45, 1.0))
+    elif is_drawn(random, 0.4):
+        add_neat_arithmetic(random, patch)
     if is_drawn(random, 0.15):
         add_show_through(random, corpus, patch, scale)
     return photograph_patch(random, patch.image, scale * REAL_GLYPH_HEIGHT), patch.targets

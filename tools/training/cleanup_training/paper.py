@@ -69,7 +69,7 @@ def create_dents(random: Random, size: int) -> Array:
         cv2.polylines(
             dents, [path], False, (random.uniform(0.1, 0.45),), int(random.integers(1, 5))
         )
-    return 1 - blur_image(dents, random.uniform(1.2, 3))
+    return np.asarray(1 - blur_image(dents, random.uniform(1.2, 3)))
 
 
 def create_stain(random: Random, size: int) -> Array:

@@ -24,7 +24,14 @@ FONT_PATTERNS = {
         "Roboto-[LRMB]*.ttf",
         "DejaVuS*.ttf",
     ),
-    "italic": ("LiberationSerif-Italic.ttf", "cmunti.ttf", "texgyre[pst]*-italic.otf"),
+    "italic": (
+        "cmunit.ttf",
+        "cmuntx.ttf",
+        "cmunvi.ttf",
+        "LiberationSerif-Italic.ttf",
+        "cmunti.ttf",
+        "texgyre[pst]*-italic.otf",
+    ),
     "korean": (
         NOTO,
         "NotoSerifCJK-Regular.ttc",

@@ -58,7 +58,9 @@ def draw_token(
 def draw_paragraph(canvas: Canvas, box: Box, color: Color | None = None) -> None:
     random = canvas.random
     font = canvas.font
-    if is_drawn(random, 0.3):
+    if canvas.script == "latin" and is_drawn(random, 0.4):
+        font = sample_font(random, "italic", EM * random.uniform(0.9, 1.3))
+    elif is_drawn(random, 0.3):
         font = sample_font(random, canvas.script, EM * random.uniform(0.75, 1.2))
     frequencies = choose_item(
         random, (PROSE_FREQUENCIES, PROSE_FREQUENCIES, MATH_FREQUENCIES, OPTION_FREQUENCIES)
