@@ -19,6 +19,15 @@ async function listSubjectNames(phone: Phone) {
   return labels.map(label => label?.split(',')[0]);
 }
 
+/** The sortable list refuses a touch until it has measured its rows and positioned each absolutely. */
+function waitForSortableLayout(phone: Phone) {
+  return phone.page.waitForFunction(() => {
+    const handle = document.querySelector('[data-testid="drag-handle-1"]');
+    const row = handle?.closest('[style*="position: absolute"]');
+    return row?.querySelectorAll('[data-testid^="drag-handle"]').length === 1;
+  });
+}
+
 test('a long press on a subject opens its menu, and does not open the subject', () =>
   withPhone({}, async phone => {
     await addSubject(phone, 'Biology');
@@ -38,7 +47,7 @@ test('a subject dragged by its handle keeps its new position after a restart', (
     }
     await phone.tapButton('Reorder subjects');
     const handle = phone.page.getByTestId('drag-handle-1');
-    await handle.tap({trial: true});
+    await waitForSortableLayout(phone);
 
     await phone.drag(handle, [
       {x: 0.5, y: 0.5},
