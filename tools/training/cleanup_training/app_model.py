@@ -9,8 +9,8 @@ from torch.nn import functional
 from .glyph_size import GlyphSizeNetwork
 from .network import STRIDE, SegmentationNetwork
 
-MIN_GLYPH_HEIGHT = 20
-MAX_GLYPH_HEIGHT = 24
+MIN_GLYPH_HEIGHT = 24
+MAX_GLYPH_HEIGHT = 26
 SCALE_RANGE = (0.2, 2.5)
 MAX_PIXEL_COUNT = 2_900_000
 
@@ -25,8 +25,12 @@ def resize_image(image: Tensor, size: Tensor) -> Tensor:
     return functional.interpolate(image, sides, mode="bilinear")
 
 
-def floor_to_stride(size: Tensor) -> Tensor:
-    return (size / STRIDE).floor().clamp(min=1) * STRIDE
+def round_to_stride(size: Tensor) -> Tensor:
+    return (size / STRIDE).round().clamp(min=1) * STRIDE
+
+
+def get_max_scale(size: Tensor) -> Tensor:
+    return (MAX_PIXEL_COUNT / (size[0] * size[1])).sqrt()
 
 
 class AppModel(nn.Module):
@@ -38,7 +42,7 @@ class AppModel(nn.Module):
         self.segmentation = SegmentationNetwork()
 
     def estimate_glyph_height(self, rgb: Tensor) -> Tensor:
-        log_height: Tensor = self.glyph_size(resize_image(rgb, floor_to_stride(get_size(rgb) / 2)))
+        log_height: Tensor = self.glyph_size(resize_image(rgb, round_to_stride(get_size(rgb) / 2)))
         return log_height.exp() * 2
 
     def forward(self, image: Tensor) -> Tensor:
@@ -46,13 +50,11 @@ class AppModel(nn.Module):
         size = get_size(rgb)
         glyph_height = self.estimate_glyph_height(rgb)
         scale = glyph_height.clamp(MIN_GLYPH_HEIGHT, MAX_GLYPH_HEIGHT) / glyph_height
-        scale = torch.minimum(
-            scale.clamp(*SCALE_RANGE), (MAX_PIXEL_COUNT / (size[0] * size[1])).sqrt()
-        )
+        scale = torch.minimum(scale.clamp(*SCALE_RANGE), get_max_scale(size))
 
         # Bilinear resizing skips pixels below a scale of 1/2, so such a reduction takes two steps.
         rescaled = resize_image(rgb, (size * (scale * 2).clamp(max=1)).ceil())
-        rescaled = resize_image(rescaled, floor_to_stride(size * scale))
+        rescaled = resize_image(rescaled, round_to_stride(size * scale))
         logits = resize_image(self.segmentation(rescaled), size)
         mask = (logits.sigmoid() * 255).to(torch.uint8)
         return torch.cat([mask, torch.full_like(mask[:, :1], 255)], 1).permute(0, 2, 3, 1)

@@ -11,8 +11,7 @@ import torch
 from torch import Tensor
 from torch.utils.flop_counter import FlopCounterMode
 
-from .app_model import MAX_PIXEL_COUNT, AppModel
-from .network import STRIDE
+from .app_model import AppModel, get_max_scale, round_to_stride
 from .weights import load_weights
 
 MAX_BYTES = 2_000_000
@@ -55,7 +54,9 @@ def count_macs(model: AppModel) -> int:
     """Count the worst case for the reference crop, whatever the size of its glyphs."""
     with FlopCounterMode(display=False) as counter, torch.no_grad():
         model.estimate_glyph_height(torch.ones(REFERENCE_SHAPE))
-        model.segmentation(torch.ones((1, 3, STRIDE, MAX_PIXEL_COUNT // STRIDE**2 * STRIDE)))
+        size = torch.tensor(REFERENCE_SHAPE[2:])
+        height, width = round_to_stride(size * get_max_scale(size)).long().tolist()
+        model.segmentation(torch.ones((1, 3, height, width)))
     return int(counter.get_total_flops()) // 2
 
 

@@ -57,7 +57,9 @@ def create_wrinkles(random: Random, size: int) -> Array:
         height += ridges * float(random.choice([-1, 1]) / divisor**1.2)
     light = cv2.Sobel(height, cv2.CV_32F, *((1, 0) if is_drawn(random, 0.5) else (0, 1)))
     light = blur_image(light, random.uniform(0.5, 1.8))
-    return np.clip(0.92 + light * (random.uniform(0.025, 0.12) / float(light.std())), 0.45, 1.1)
+    return np.asarray(
+        np.clip(0.92 + light * (random.uniform(0.025, 0.12) / float(light.std())), 0.45, 1.1)
+    )
 
 
 def create_dents(random: Random, size: int) -> Array:
