@@ -74,6 +74,15 @@ test('Save waits for the mask', async () => {
   expect(await loadSavedQuestions(context)).toMatchObject([{maskUri: expect.any(String)}]);
 });
 
+test('the image is labelled as still cleaning until the mask arrives', async () => {
+  const {finishModel} = await openAnswerBeforeMask();
+  expect(screen.getByLabelText('Question, still cleaning')).toBeOnTheScreen();
+
+  await finishModel();
+
+  expect(await screen.findByLabelText('Question')).toBeOnTheScreen();
+});
+
 test('a question is saved without a mask when the model fails', async () => {
   const context = await openCrop();
   context.device.failsInference = true;

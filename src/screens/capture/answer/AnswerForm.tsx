@@ -124,7 +124,7 @@ export function AnswerForm({
             <>
               <ImageCard image={image}>
                 <ZoomableView contentSize={image} padding={IMAGE_PADDING} zoomsOnDoubleTap>
-                  <CleanedImage base64={image.base64} />
+                  <CleanedImage image={image} />
                 </ZoomableView>
               </ImageCard>
               <ShortAnswerField

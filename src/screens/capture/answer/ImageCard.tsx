@@ -49,11 +49,12 @@ export function ImageCard({image, children}: ImageCardProps): ReactElement {
 }
 
 /** Fills its parent at full resolution, so that it stays sharp when zoomed. */
-export function CleanedImage({base64}: {base64: string}): ReactElement {
+export function CleanedImage({image}: {image: AnswerImage}): ReactElement {
+  const {base64, isFinal} = image;
   const source = useMemo(() => ({uri: `data:image/jpeg;base64,${base64}`}), [base64]);
   return (
     <Image
-      accessibilityLabel="Question"
+      accessibilityLabel={isFinal ? 'Question' : 'Question, still cleaning'}
       source={source}
       allowDownscaling={false}
       cachePolicy="none"

@@ -83,7 +83,7 @@ export function OptionBoxEditor({
         {zoom.isMeasured && (
           <View aria-hidden style={styles.layers}>
             <ZoomedContent zoom={zoom}>
-              <CleanedImage base64={image.base64} />
+              <CleanedImage image={image} />
             </ZoomedContent>
             {options.map(({key, rect, isCorrect}, index) => (
               <OptionOutline
