@@ -1,6 +1,7 @@
 import {cleanPage} from '../../test/support/cleanPage';
 import {
   drawPage,
+  printPath,
   printQuestion,
   printRect,
   printText,
@@ -20,6 +21,10 @@ const WORKING_RECT = {x: 200, y: 190, width: 270, height: 110};
 const OPTIONS = [printText('A.   12 cm', 48, 160), printText('B.   15 cm', 48, 220)];
 const CIRCLE_AROUND_B = 'M70 186 C40 176 22 200 31 222 C42 246 84 238 85 209 C84 192 68 182 50 186';
 const LETTER_B_RECT = {x: 47, y: 198, width: 26, height: 25};
+
+const AXES = printPath('M90 250 H400 M170 110 V310');
+const PARABOLA = 'M130 120 Q240 470 350 120';
+const GRAPH_RECT = {x: 90, y: 110, width: 310, height: 200};
 
 describe('handwriting removal with the bundled model', () => {
   test.each([
@@ -55,6 +60,19 @@ describe('handwriting removal with the bundled model', () => {
     });
 
     expect(measureRegion(image, point).lightest).toBeLessThan(60);
+  });
+
+  test.each([
+    ['black', '#26241F'],
+    ['blue', '#27408F'],
+    ['red', '#B0201C'],
+  ])('keeps the %s curve of a printed graph', async (_, color) => {
+    const marks = [printQuestion(), AXES, printPath(PARABOLA, color)];
+    const expectedCount = measureRegion(await cleanPage(drawPage(marks)), GRAPH_RECT).darkCount;
+
+    const image = await cleanPage(drawPage(marks), {mask: 'model'});
+
+    expect(measureRegion(image, GRAPH_RECT).darkCount).toBeGreaterThan(0.98 * expectedCount);
   });
 
   test('removes nothing from a page without handwriting', async () => {

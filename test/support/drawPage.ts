@@ -57,12 +57,20 @@ export function printRect(rect: SkRect, color = INK_COLOR): Mark {
   return canvas => canvas.drawRect(rect, createPaint(color));
 }
 
-export function writeWithPen(svgPath: string, color = INK_COLOR): Mark {
+function strokePath(svgPath: string, color: string, cap: StrokeCap): Mark {
   const paint = createPaint(color);
   paint.setStyle(PaintStyle.Stroke);
-  paint.setStrokeCap(StrokeCap.Round);
+  paint.setStrokeCap(cap);
   paint.setStrokeWidth(2.5);
   return canvas => canvas.drawPath(Skia.Path.MakeFromSVGString(svgPath)!, paint);
+}
+
+export function printPath(svgPath: string, color = INK_COLOR): Mark {
+  return strokePath(svgPath, color, StrokeCap.Butt);
+}
+
+export function writeWithPen(svgPath: string, color = INK_COLOR): Mark {
+  return strokePath(svgPath, color, StrokeCap.Round);
 }
 
 /** Darkens what is under `rect`, as a shadow, a stain or a highlighter does. */

@@ -9,10 +9,10 @@ from torch.nn import functional
 from .glyph_size import GlyphSizeNetwork
 from .network import STRIDE, SegmentationNetwork
 
-MIN_GLYPH_HEIGHT = 24
-MAX_GLYPH_HEIGHT = 26
+MIN_GLYPH_HEIGHT = 21
+MAX_GLYPH_HEIGHT = 23
 SCALE_RANGE = (0.2, 2.5)
-MAX_PIXEL_COUNT = 2_900_000
+MAX_PIXEL_COUNT = 2_700_000
 
 
 def get_size(image: Tensor) -> Tensor:

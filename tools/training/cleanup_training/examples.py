@@ -24,13 +24,18 @@ from .sampling import (
 
 REAL_GLYPH_HEIGHT = 22
 REAL_PAGE_SHARE = 0.6
-# Where real patches are centred, each with equal probability.
-POINT_GETTERS: tuple[Callable[[Page], Array], ...] = (
+
+type PointGetter = Callable[[Page], Array]
+
+# Where patches are centred, each with equal probability.
+POINT_GETTERS: tuple[PointGetter, ...] = (
     lambda page: page.handwriting_points,
     lambda page: page.print_points,
     lambda page: page.lost_print_points,
     lambda page: page.kept_handwriting_points,
 )
+# Generated pages are the only source of most kinds of print.
+GENERATED_POINT_GETTERS: tuple[PointGetter, ...] = (*POINT_GETTERS, lambda page: page.print_points)
 
 
 @dataclass
@@ -39,10 +44,10 @@ class Corpus:
     generated_pages: list[Page]
 
 
-def choose_real_page(random: Random, corpus: Corpus, get_points: Callable[[Page], Array]) -> Page:
+def choose_page(random: Random, pages: list[Page], get_points: PointGetter) -> Page:
     """Choose a page, preferring those for which `get_points` returns many points."""
-    weights = np.sqrt([len(get_points(page)) + 0.01 for page in corpus.real_pages])
-    return corpus.real_pages[random.choice(len(weights), p=weights / weights.sum())]
+    weights = np.sqrt([len(get_points(page)) + 0.01 for page in pages])
+    return pages[random.choice(len(weights), p=weights / weights.sum())]
 
 
 def fade_ink(random: Random, patch: Patch) -> None:
@@ -60,6 +65,14 @@ def embolden_handwriting(random: Random, patch: Patch) -> None:
     patch.image *= apply_color(coverage, BLACK_PEN)
 
 
+def thicken_ink(random: Random, patch: Patch) -> None:
+    """Spread and darken all strokes in place, as a scanner app's filter does."""
+    darkness = blur_image(1 - patch.image, random.uniform(0.5, 1.1))
+    thickened = 1 - np.clip((darkness - 0.08) * random.uniform(1.3, 2.6), 0, 1)
+    is_unfilled = ~grow_mask(patch.targets[..., Target.FILL] > 0.5, 2)
+    patch.image = cv2.copyTo(thickened, is_unfilled.astype(np.uint8), patch.image)
+
+
 def drop_colliding_strokes(strokes: Array, patch: Patch) -> Array:
     """Remove the `strokes` that lie mostly on print, since students write in the gaps."""
     components: Array = cv2.connectedComponents((strokes > 0).astype(np.uint8))[1]
@@ -71,7 +84,7 @@ def drop_colliding_strokes(strokes: Array, patch: Patch) -> Array:
 
 def cut_real_patch(random: Random, corpus: Corpus, size: int, scale: float) -> Patch:
     get_points = choose_item(random, POINT_GETTERS)
-    page = choose_real_page(random, corpus, get_points)
+    page = choose_page(random, corpus.real_pages, get_points)
     patch = cut_patch(random, page, get_points(page), size, scale)
     if is_drawn(random, 0.5):
         # Real pages are contrast-enhanced; a lower exponent restores the look of a raw photo.
@@ -101,7 +114,7 @@ def lay_strokes(patch: Patch, strokes: Array, coverage: Array, color: Array) -> 
 
 def add_real_handwriting(random: Random, corpus: Corpus, patch: Patch, scale: float) -> None:
     """Lay the pen strokes of a random real page over `patch`, in a random pen colour."""
-    page = choose_real_page(random, corpus, lambda page: page.handwriting_points)
+    page = choose_page(random, corpus.real_pages, lambda page: page.handwriting_points)
     source = cut_patch(random, page, page.handwriting_points, len(patch.image), scale)
     strokes = source.targets[..., Target.HANDWRITING]
     if is_drawn(random, 0.85):
@@ -119,7 +132,7 @@ def add_real_handwriting(random: Random, corpus: Corpus, patch: Patch, scale: fl
 def add_neat_arithmetic(random: Random, patch: Patch) -> None:
     """Write even digits in the gaps of `patch`, mostly in the black of its print."""
     size = len(patch.image)
-    layer_size = int(size * random.uniform(1.3, 1.9))
+    layer_size = int(size * random.uniform(1.4, 2.3))
     layer = np.zeros((layer_size, layer_size), np.uint8)
     left, top = random.uniform(0, 0.4, 2) * layer_size
     write_arithmetic(random, layer, Box(left, top, left + 8 * EM, top + 4 * EM))
@@ -129,6 +142,23 @@ def add_neat_arithmetic(random: Random, patch: Patch) -> None:
         np.full(3, random.uniform(0, 0.25)) if is_drawn(random, 0.8) else sample_pen_color(random)
     )
     lay_strokes(patch, strokes, coverage * strokes, color)
+
+
+def add_generated_print(random: Random, corpus: Corpus, patch: Patch) -> None:
+    """Print generated words and formulas in the gaps of a real `patch`.
+
+    Real pages have few formulas, so their look alone would otherwise imply handwriting.
+    """
+    page = choose_item(random, corpus.generated_pages)
+    source = cut_patch(random, page, page.print_points, len(patch.image), random.uniform(0.7, 1.1))
+    is_text = source.targets[..., Target.PRINT] - source.targets[..., Target.FILL] > 0.5
+    words: Array = cv2.connectedComponents(grow_mask(is_text, 3).astype(np.uint8))[1]
+    is_occupied = patch.targets[..., : Target.KNOWN].max(2) > 0.5
+    is_occupied |= source.targets[..., Target.HANDWRITING] > 0.5
+    is_text &= (np.bincount(words.ravel(), is_occupied.ravel()) == 0)[words]
+    thicken_ink(random, source)
+    patch.image[is_text] *= source.image[is_text]
+    patch.targets[is_text] = (0, 1, 0, 1)
 
 
 def add_show_through(random: Random, corpus: Corpus, patch: Patch, scale: float) -> None:
@@ -143,15 +173,19 @@ def create_example(random: Random, corpus: Corpus, size: int) -> tuple[Array, Ar
     scale = sample_log_uniform(random, *((0.75, 1.15) if is_drawn(random, 0.8) else (0.55, 1.7)))
     if is_drawn(random, REAL_PAGE_SHARE):
         patch = cut_real_patch(random, corpus, size, scale)
+        if is_drawn(random, 0.12):
+            add_generated_print(random, corpus, patch)
         overlay_probability = 0.25
     else:
-        page = choose_item(random, corpus.generated_pages)
-        points = page.print_points if is_drawn(random, 0.55) else page.handwriting_points
+        get_points = choose_item(random, GENERATED_POINT_GETTERS)
+        page = choose_page(random, corpus.generated_pages, get_points)
         scale = sample_log_uniform(random, 0.7, 1.1)
-        patch = cut_patch(random, page, points, size, scale)
+        patch = cut_patch(random, page, get_points(page), size, scale)
+        if is_drawn(random, 0.3):
+            thicken_ink(random, patch)
         overlay_probability = 0.35
     if is_drawn(random, overlay_probability):
-        add_real_handwriting(random, corpus, patch, sample_log_uniform(random, 0.45, 1.0))
+        add_real_handwriting(random, corpus, patch, sample_log_uniform(random, 0.45, 1.15))
     elif is_drawn(random, 0.4):
         add_neat_arithmetic(random, patch)
     if is_drawn(random, 0.15):

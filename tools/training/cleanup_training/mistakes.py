@@ -1,4 +1,4 @@
-"""Hard example mining: finds where the network is wrong on the real pages.
+"""Hard example mining: finds where the network is wrong on the training pages.
 
 Cartoons, brush-style typefaces and writing in grids are too rare to be learnt by uniform sampling.
 """
@@ -13,7 +13,7 @@ from .pages import Label, Page, Target, find_points
 from .sampling import Array
 
 DENSITY_WINDOW = (15, 15)
-MIN_DENSITY = 0.08
+MIN_DENSITY = 0.06
 INK_LEVEL = 170
 
 

@@ -78,6 +78,8 @@ class SegmentationNetwork(nn.Module):
         self.decoders = nn.ModuleList(
             DecoderStage(coarse, fine) for coarse, fine in pairwise(reversed(WIDTHS))
         )
+        # At 1/16 resolution a cell is about one glyph, which this block compares with its line.
+        self.glyph_context = ResidualBlock(WIDTHS[-2])
         self.head = nn.Conv2d(WIDTHS[0], OUTPUT_COUNT * 4, 1)
 
     def forward(self, image: Tensor) -> Tensor:
@@ -90,6 +92,8 @@ class SegmentationNetwork(nn.Module):
             if len(skips) == 1:
                 features = features + self.shade_stem(shade)
             features = encoder(features.relu_())
-        for decoder in self.decoders:
+        deepest_decoder, *decoders = self.decoders
+        features = self.glyph_context(deepest_decoder(features, skips.pop()))
+        for decoder in decoders:
             features = decoder(features, skips.pop())
         return functional.pixel_shuffle(self.head(features).contiguous(), 2)

@@ -104,11 +104,11 @@ def load_page(image_path: Path) -> Page:
     )
 
 
-def load_pages(directory: Path) -> list[Page]:
-    pages = [load_page(path) for path in sorted(directory.glob("*.jpg"))]
-    if not pages:
-        raise ValueError(f"{directory} contains no <id>.jpg pages")
-    return pages
+def load_pages(directory: Path, shard_index: int = 0, shard_count: int = 1) -> list[Page]:
+    paths = sorted(directory.glob("*.jpg"))
+    if len(paths) < shard_count:
+        raise ValueError(f"{directory} has {len(paths)} <id>.jpg pages; {shard_count} are required")
+    return [load_page(path) for path in paths[shard_index::shard_count]]
 
 
 def sample_angle(random: Random) -> float:
@@ -128,7 +128,8 @@ def cut_patch(random: Random, page: Page, points: Array, size: int, scale: float
     bottom, right = (center + extent * 0.7).astype(int)
 
     transform: Array = cv2.getRotationMatrix2D((0, 0), sample_angle(random), scale)
-    transform[:, :2] += random.normal(0, 0.025 * scale, (2, 2))
+    distortion = 0.1 if is_drawn(random, 0.12) else 0.025  # A curled page shears its print.
+    transform[:, :2] += random.normal(0, distortion * scale, (2, 2))
     transform[:, 2] = size / 2 - transform[:, :2] @ (center[1] - left, center[0] - top)
     labels = page.labels[top:bottom, left:right]
     targets = cv2.LUT(cv2.merge([labels] * 4), TARGETS_BY_LABEL)

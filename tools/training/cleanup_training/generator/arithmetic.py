@@ -73,6 +73,58 @@ def sample_glyph_strokes(random: Random, character: str, tremor: float) -> list[
     return strokes
 
 
+def lay_out_text(random: Random, text: str, tremor: float) -> list[Array]:
+    """Return the strokes of `text` in units of the glyph height, starting at the origin."""
+    strokes: list[Array] = []
+    left = 0.0
+    for character in text:
+        glyph = sample_glyph_strokes(random, character, tremor)
+        position = random.normal((left, 0), 0.05)
+        strokes += [stroke + position for stroke in glyph]
+        left += np.vstack(glyph)[:, 0].max() + random.uniform(0.05, 0.4)
+    return strokes
+
+
+def sample_rule(random: Random, length: float, y: float) -> Array:
+    """Return a freehand horizontal line."""
+    points = np.column_stack([np.linspace(-0.15, length + 0.15, 4), np.full(4, y)])
+    return smooth_path(points + random.normal(0, 0.05, points.shape))
+
+
+def get_right_edge(strokes: list[Array]) -> float:
+    return float(np.vstack(strokes)[:, 0].max())
+
+
+def lay_out_fractions(random: Random, tremor: float) -> list[Array]:
+    """Return the strokes of a sum of stacked fractions, as `lay_out_text` does."""
+    strokes: list[Array] = []
+    left = 0.0
+    for _ in range(random.integers(1, 5)):
+        term = [
+            stroke * 0.8 + (0, baseline)
+            for baseline in (-0.15, 1.05)
+            for stroke in lay_out_text(random, str(random.integers(1, 40)), tremor)
+        ]
+        width = get_right_edge(term)
+        operator = lay_out_text(random, choose_item(random, "+-×=="), tremor)
+        term += [
+            sample_rule(random, width, 0.05),
+            *(np.add(part, (width + 0.4, 0.5)) for part in operator),
+        ]
+        strokes += [np.add(stroke, (left, 0)) for stroke in term]
+        left = get_right_edge(strokes) + 0.4
+    return strokes
+
+
+def lay_out_line(random: Random, tremor: float) -> list[Array]:
+    if is_drawn(random, 0.15):
+        return lay_out_fractions(random, tremor)
+    strokes = lay_out_text(random, sample_equation(random), tremor)
+    if is_drawn(random, 0.15):  # The rule of a column sum.
+        strokes.append(sample_rule(random, get_right_edge(strokes), 0.25))
+    return strokes
+
+
 def write_arithmetic(random: Random, layer: Array, box: Box) -> None:
     """Fill `box` of the uint8 `layer` with lines of equations in one hand."""
     height = EM * random.uniform(0.55, 1.05 if is_drawn(random, 0.75) else 1.9)
@@ -80,17 +132,12 @@ def write_arithmetic(random: Random, layer: Array, box: Box) -> None:
     tremor, line_width = random.uniform(0.02, 0.06), int(random.integers(1, 6))
     baseline = box.top + height
     while baseline < box.bottom + EM / 2:
+        hand[0, 1] = random.normal(0, 0.03) * height
         origin = np.array([box.left + random.uniform(0, EM), baseline])
-        slope = random.normal(0, 0.04)
-        for character in sample_equation(random):
-            strokes = [stroke @ hand for stroke in sample_glyph_strokes(random, character, tremor)]
-            position = origin + random.normal(0, height * 0.05, 2)
-            paths = [
-                ((stroke + position) * 2**SUBPIXEL_BITS).astype(np.int32) for stroke in strokes
-            ]
-            cv2.polylines(layer, paths, False, (255,), line_width, cv2.LINE_AA, SUBPIXEL_BITS)
-            advance = np.vstack(strokes)[:, 0].max() + height * random.uniform(0.05, 0.35)
-            origin += (advance, advance * slope)
-            if origin[0] > box.right:
-                break
-        baseline += height * random.uniform(1.4, 2.2)
+        strokes = lay_out_line(random, tremor)
+        paths = [stroke @ hand + origin for stroke in strokes]
+        paths = [
+            (path * 2**SUBPIXEL_BITS).astype(np.int32) for path in paths if path[0, 0] < box.right
+        ]
+        cv2.polylines(layer, paths, False, (255,), line_width, cv2.LINE_AA, SUBPIXEL_BITS)
+        baseline += height * (np.vstack(strokes)[:, 1].max() + random.uniform(1.3, 2.1))

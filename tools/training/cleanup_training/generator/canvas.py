@@ -53,7 +53,7 @@ def resample_path(points: Array, spacing: float) -> Array:
 
 def smooth_path(points: Array) -> Array:
     """Round the corners of a polyline by Chaikin's algorithm."""
-    for _ in range(4):
+    for _ in range(3):
         cuts = np.stack([points[:-1] * 3 + points[1:], points[:-1] + points[1:] * 3], 1) / 4
         points = np.vstack([points[:1], cuts.reshape(-1, 2), points[-1:]])
     return points
@@ -69,6 +69,7 @@ class Canvas:
         self.draw = ImageDraw.Draw(self.image)
         self.word_boxes: list[Box] = []
         self.blank_boxes: list[Box] = []
+        self.answer_cells: list[Box] = []
         self.ink = to_color(np.full(3, random.uniform(0, 0.3)))
         self.accent = to_color(sample_accent_color(random))
         self.script = choose_item(random, SCRIPTS)

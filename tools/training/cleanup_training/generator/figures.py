@@ -6,9 +6,9 @@ from itertools import pairwise, product
 import numpy as np
 from PIL import Image, ImageDraw
 
-from ..inks import sample_fill_color
+from ..inks import sample_accent_color, sample_fill_color
 from ..sampling import Array, choose_item, is_drawn
-from .canvas import EM, PAGE_SIZE, Box, Canvas, create_arc, to_color
+from .canvas import EM, PAGE_SIZE, Box, Canvas, create_arc, smooth_path, to_color
 from .fonts import sample_font
 from .text import fill_panel
 from .words import sample_number, sample_word
@@ -20,6 +20,10 @@ CURVES: tuple[Callable[[Array], Array], ...] = (
     np.exp,
     np.abs,
     np.positive,
+    np.positive,
+    np.square,
+    lambda x: 3 * np.exp(-np.square(x)),
+    lambda x: np.logaddexp(0, x) * (1 - np.tanh(x - 2)),
     lambda x: x**3 - 2 * x,
 )
 
@@ -68,24 +72,28 @@ def shade_polygon(canvas: Canvas, points: Array) -> None:
 
 def draw_graph(canvas: Canvas, box: Box) -> None:
     random = canvas.random
-    if is_drawn(random, 0.5):
+    if is_drawn(random, 0.25):
         draw_grid(canvas, box)
     origin_x, origin_y = random.uniform(0.1, 0.6), random.uniform(0.4, 0.9)
     for _ in range(random.integers(1, 4)):
         x = np.linspace(0.03, 0.97, 200)
-        y = choose_item(random, CURVES)((x - random.uniform(0.3, 0.7)) * random.uniform(3, 12))
+        y = choose_item(random, CURVES)((x - random.uniform(0.3, 0.7)) * random.uniform(2, 10))
         y = random.uniform(0.2, 0.8) + y * random.choice([-1, 1]) * random.uniform(0.08, 0.3)
         curve = box.map_points(np.column_stack([x, y])[(y > 0) & (y < 1)])
         if len(curve) < 10:
             continue
         if is_drawn(random, 0.12):
             shade_polygon(canvas, curve)
-        canvas.draw_path(
-            curve, canvas.sample_ink(0.3), canvas.sample_line_width(), is_drawn(random, 0.25)
-        )
-        draw_points(canvas, random.choice(curve, 2))
+        color = to_color(sample_accent_color(random)) if is_drawn(random, 0.55) else canvas.ink
+        canvas.draw_path(curve, color, int(random.integers(2, 7)), is_drawn(random, 0.12))
+        draw_points(canvas, random.choice(curve, random.integers(3)))
     draw_arrow(canvas, box.map_points([(0, origin_y), (1, origin_y)]))
     draw_arrow(canvas, box.map_points([(origin_x, 1), (origin_x, 0)]))
+    if is_drawn(random, 0.5):
+        draw_ticks(canvas, box, origin_y)
+
+
+def draw_ticks(canvas: Canvas, box: Box, origin_y: float) -> None:
     font = canvas.font.font_variant(size=EM * 0.6)
     for index, tick in enumerate(
         box.map_points([(x, origin_y) for x in np.arange(0.1, 0.9, 0.15)])
@@ -167,3 +175,33 @@ def draw_node_diagram(canvas: Canvas, box: Box) -> None:
     for center in centers:
         canvas.draw.circle(center.tolist(), radius, "white", color, width)
         canvas.draw_label(center, str(random.integers(30)), font, canvas.ink)
+
+
+def draw_polygon(canvas: Canvas, box: Box) -> None:
+    """Draw a labelled triangle or quadrilateral, whose long diagonals resemble a marker's slash."""
+    random = canvas.random
+    corners = random.permutation([(0.15, 0.15), (0.85, 0.15), (0.85, 0.85), (0.15, 0.85)])
+    vertices = box.map_points(corners[: random.integers(3, 5)] + random.uniform(-0.1, 0.1, 2))
+    vertices += random.normal(0, EM * 0.4, vertices.shape)
+    color, width = canvas.sample_ink(), canvas.sample_line_width()
+    canvas.draw_path(np.vstack([vertices, vertices[:1]]), color, width)
+    foot = vertices[1] + (vertices[2] - vertices[1]) * random.uniform(0.2, 0.8)
+    canvas.draw_path(np.array([vertices[0], foot]), color, width, is_drawn(random, 0.5))
+    draw_points(canvas, vertices)
+    canvas.blank_boxes.append(Box(foot[0], foot[1], foot[0] + 3 * EM, foot[1] + EM))
+
+
+def draw_rosette(canvas: Canvas, box: Box) -> None:
+    """Draw a lobed outline with curved arrows, as puzzles and speech bubbles have."""
+    random = canvas.random
+    center, radius = box.map_points((0.5, 0.5)), box.size / 2 * 0.85
+    lobes = np.abs(np.sin(np.linspace(0, np.pi * random.integers(3, 10), 80)))
+    depth = random.uniform(0.1, 0.7)
+    color, width = canvas.sample_ink(0.3), canvas.sample_line_width()
+    outline = create_arc(center, radius * (1 - depth + depth * lobes[:, None]))
+    canvas.draw_path(smooth_path(outline), color, width)
+    canvas.draw_label(center, sample_number(random), canvas.font, canvas.ink)
+    start = random.uniform(0, 6)
+    arc = create_arc(center, radius * 1.12, start, start + random.uniform(0.5, 1.5))
+    canvas.draw_path(arc, canvas.ink, width)
+    draw_arrow(canvas, arc[-2:])

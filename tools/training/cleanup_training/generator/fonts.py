@@ -44,6 +44,7 @@ FONT_PATTERNS = {
     "chinese": (NOTO, "uming.ttc", "ukai.ttc", "ukai.ttc", "ukai.ttc", "LXGWWenKai-*.ttf"),
     "japanese": (NOTO, "ipa[gm].ttf", "KleeOne-*.ttf"),
     "symbols": (NOTO,),
+    "pictographs": ("Symbola*.ttf",),
     "latin_pen": (
         "dkg.ttf",
         "dkgIt.ttf",

@@ -17,10 +17,19 @@ from ..sampling import (
     sample_warp,
     warp_layer,
 )
+from .answer_spaces import draw_answer_cells, draw_answer_lines
 from .canvas import EM, PAGE_SIZE, Box, Canvas
-from .figures import draw_bar_chart, draw_geometry, draw_graph, draw_node_diagram, draw_table
+from .figures import (
+    draw_bar_chart,
+    draw_geometry,
+    draw_graph,
+    draw_node_diagram,
+    draw_polygon,
+    draw_rosette,
+    draw_table,
+)
 from .pen import create_highlights, create_pen_coverage
-from .pictures import draw_illustration, draw_photograph
+from .pictures import draw_cartoons, draw_illustration, draw_photograph
 from .text import (
     draw_display_formulas,
     draw_framed_paragraph,
@@ -35,29 +44,46 @@ def reserve_blank(canvas: Canvas, box: Box) -> None:
 
 
 BLOCK_FREQUENCIES = {
-    draw_paragraph: 13,
+    draw_paragraph: 16,
     draw_framed_paragraph: 2,
     draw_heading: 3,
     draw_option_panels: 1,
-    draw_display_formulas: 1,
+    draw_display_formulas: 2,
     draw_node_diagram: 1,
-    draw_graph: 2,
+    draw_graph: 5,
     draw_geometry: 3,
+    draw_polygon: 1,
+    draw_rosette: 1,
     draw_table: 2,
     draw_bar_chart: 1,
     draw_photograph: 1,
     draw_illustration: 1,
+    draw_cartoons: 2,
+    draw_answer_cells: 2,
+    draw_answer_lines: 2,
     reserve_blank: 4,
 }
 BLOCKS = [block for block, frequency in BLOCK_FREQUENCIES.items() for _ in range(frequency)]
+PAGE_WIDE_BLOCKS = (
+    draw_photograph,
+    draw_photograph,
+    draw_option_panels,
+    draw_polygon,
+    draw_polygon,
+    draw_geometry,
+    draw_graph,
+    draw_graph,
+    draw_graph,
+    draw_table,
+)
 
 
 def draw_blocks(canvas: Canvas) -> None:
     random = canvas.random
     top = EM * 0.5
-    if is_drawn(random, 0.1):
-        box = Box(EM, EM, PAGE_SIZE - EM, PAGE_SIZE * random.uniform(0.6, 0.95))
-        choose_item(random, (draw_photograph, draw_photograph, draw_option_panels))(canvas, box)
+    if is_drawn(random, 0.25):
+        box = Box(EM, EM, PAGE_SIZE - EM, PAGE_SIZE * random.uniform(0.4, 0.9))
+        choose_item(random, PAGE_WIDE_BLOCKS)(canvas, box)
         top = box.bottom + EM
     while top < PAGE_SIZE - 4 * EM:
         bottom = min(top + EM * random.uniform(4, 13), PAGE_SIZE - EM * 0.5)
@@ -104,7 +130,7 @@ def generate_page(random: Random) -> tuple[Array, Array]:
         return cv2.resize(layer, (size, size), interpolation=cv2.INTER_AREA)
 
     image = np.asarray(canvas.image) * np.float32(1 / 255)
-    image = resize_layer(degrade_print(random, image) if is_drawn(random, 0.75) else image)
+    image = resize_layer(degrade_print(random, image) if is_drawn(random, 0.6) else image)
     is_fill = resize_layer(np.asarray(canvas.fill_mask)) > 127
     is_light_fill = is_fill & (image.mean(2) > LIGHT_FILL_LEVEL)
     labels = np.full((size, size), Label.PAPER, np.uint8)
@@ -115,9 +141,9 @@ def generate_page(random: Random) -> tuple[Array, Array]:
         image *= resize_layer(create_highlights(canvas))
     pen_count = choose_item(random, (0, 1, 1, 1, 2, 2))
     for pen_index in range(pen_count):
-        coverage = resize_layer(
-            create_pen_coverage(canvas, canvas.blank_boxes[pen_index::pen_count])
-        )
+        blank_boxes = canvas.blank_boxes[pen_index::pen_count]
+        answer_cells = canvas.answer_cells[pen_index::pen_count]
+        coverage = resize_layer(create_pen_coverage(canvas, blank_boxes, answer_cells))
         image *= apply_color(coverage, sample_pen_color(random))
         is_stroke = find_strokes(coverage)
         labels[is_stroke & (labels == Label.PAPER)] = Label.HANDWRITING

@@ -1,4 +1,4 @@
-"""A student's marks: writing, circles, underlines, ticks, strike-outs and highlighter."""
+"""Inks a page with a pen's writing and marks, and with highlighter."""
 
 import cv2
 import numpy as np
@@ -16,94 +16,13 @@ from ..sampling import (
     warp_layer,
 )
 from .arithmetic import SUBPIXEL_BITS, write_arithmetic
-from .canvas import EM, PAGE_SIZE, Box, Canvas, create_arc, resample_path, smooth_path
+from .canvas import EM, PAGE_SIZE, Box, Canvas
 from .fonts import sample_font
+from .marks import LONG_MARK_KINDS, SHORT_MARK_KINDS, sample_loop, sample_mark_paths
+from .tracing import write_in_cells, write_traced_lines
 from .words import sample_word, sample_working
 
 PAGE_SHAPE = (PAGE_SIZE, PAGE_SIZE)
-MARK_KINDS = (
-    *["circle", "underline"] * 3,
-    *("frame", "strike", "tick", "cross", "slash", "scribble", "flourish"),
-)
-
-
-def sample_loop(random: Random, box: Box) -> Array:
-    """Return a freehand ring around `box`, whose ends miss each other."""
-    start = random.uniform(0, 6.3)
-    radii = box.size / 2 + EM * random.uniform(0.05, 0.5, 2)
-    loop = create_arc(np.zeros(2), radii, start, start + random.uniform(5.6, 8))
-    loop *= np.linspace(1, random.uniform(0.8, 1.25), len(loop))[:, None]
-    shear = np.eye(2) + random.normal(0, 0.1, (2, 2))
-    return np.asarray(loop @ shear + box.map_points((0.5, 0.5)) + random.normal(0, EM * 0.1, 2))
-
-
-def sample_mark_paths(random: Random, word: Box) -> list[Array]:
-    """Return the pen paths of one random mark on `word`."""
-    letter = Box(word.left, word.top, word.left + EM, word.bottom)
-
-    def jitter_points(box: Box, fractions: list[tuple[float, float]]) -> Array:
-        return np.asarray(
-            box.map_points(fractions) + random.normal(0, EM * 0.1, (len(fractions), 2))
-        )
-
-    match choose_item(random, MARK_KINDS):
-        case "circle":
-            return [sample_loop(random, choose_item(random, (word, letter)))]
-        case "underline":
-            span = Box(word.left, word.top, word.right + EM * random.uniform(0, 9), word.bottom)
-            line = resample_path(
-                smooth_path(jitter_points(span, [(0, 1.15), (0.3, 1.15), (0.7, 1.15), (1, 1.15)])),
-                3,
-            )
-            if is_drawn(random, 0.2):
-                line[:, 1] += np.sin(line[:, 0] / random.uniform(3, 8)) * random.uniform(2, 6)
-            return [line]
-        case "frame":
-            right, bottom = (
-                word.right + EM * random.uniform(0, 8),
-                word.bottom + EM * random.uniform(0, 3),
-            )
-            frame = Box(word.left - 8, word.top - 8, right, bottom + 8)
-            sides = resample_path(frame.get_outline(), EM * 0.7)
-            return [smooth_path(sides + random.normal(0, 2.5, sides.shape))]
-        case "strike":
-            return [smooth_path(jitter_points(word, [(-0.1, 0.6), (0.5, 0.5), (1.1, 0.4)]))]
-        case "tick":
-            reach = random.uniform(1, 3.5)
-            corners = [
-                (0, 0.3),
-                (0.35, 1),
-                (0.45, 1),
-                (reach * 0.6, 0.6 - reach / 2),
-                (reach, 0.6 - reach),
-            ]
-            return [smooth_path(jitter_points(letter, corners))]
-        case "cross":
-            return [jitter_points(letter, [(-0.1, y), (1.1, 1 - y)]) for y in (-0.1, 1.1)]
-        case "slash":
-            reach = random.uniform(0.7, 2.5)
-            return [
-                smooth_path(
-                    jitter_points(
-                        letter,
-                        [
-                            (0.5 + reach * 0.7, 0.5 - reach),
-                            (0.4, 0.5),
-                            (0.5 - reach * 0.7, 0.5 + reach),
-                        ],
-                    )
-                )
-            ]
-        case "scribble":
-            return [
-                jitter_points(
-                    letter, [(index / 7, index % 2) for index in range(random.integers(4, 12))]
-                )
-            ]
-        case _:
-            return [
-                smooth_path(letter.map_points(random.normal(0.5, 1.5, (random.integers(3, 6), 2))))
-            ]
 
 
 def write_lines(random: Random, draw: ImageDraw.ImageDraw, box: Box, script: str) -> None:
@@ -135,15 +54,18 @@ def write_circled_answer(random: Random, draw: ImageDraw.ImageDraw, box: Box) ->
     draw.line(sample_loop(random, letter).ravel().tolist(), 255, int(random.integers(2, 4)))
 
 
-def create_pen_coverage(canvas: Canvas, blank_boxes: list[Box]) -> Array:
-    """Return the coverage in [0, 1] of one pen, which writes in `blank_boxes` and marks words."""
+def create_pen_coverage(canvas: Canvas, blank_boxes: list[Box], answer_cells: list[Box]) -> Array:
+    """Return the coverage in [0, 1] of one pen, which writes in the boxes and marks words."""
     random = canvas.random
     writing = Image.new("L", PAGE_SHAPE)
-    arithmetic = np.zeros(PAGE_SHAPE, np.uint8)
+    neat_writing = np.zeros(PAGE_SHAPE, np.uint8)
+    write_in_cells(random, neat_writing, answer_cells, canvas.script)
     for box in blank_boxes:
-        if is_drawn(random, 0.6):
-            write_arithmetic(random, arithmetic, box)
-        elif is_drawn(random, 0.4):
+        if is_drawn(random, 0.4):
+            write_arithmetic(random, neat_writing, box)
+        elif is_drawn(random, 0.55):
+            write_traced_lines(random, neat_writing, box, canvas.script)
+        elif is_drawn(random, 0.35):
             for _ in range(1 + int(box.size[1] / EM / 2)):
                 write_circled_answer(random, ImageDraw.Draw(writing), box)
         else:
@@ -152,10 +74,14 @@ def create_pen_coverage(canvas: Canvas, blank_boxes: list[Box]) -> Array:
     if is_drawn(random, 0.4):
         layer = np.maximum(cv2.erode(layer, np.ones((2, 2), np.uint8)), layer // 3)
 
-    layer = np.maximum(layer, arithmetic)
+    layer = np.maximum(layer, neat_writing)
     width = choose_item(random, (1, 2, 2, 3, 3, 4))
+    is_even = is_drawn(random, 0.35)  # A fineliner or a stylus leaves an even line.
+    kinds = SHORT_MARK_KINDS if is_even else SHORT_MARK_KINDS + LONG_MARK_KINDS
     for _ in range(min(len(canvas.word_boxes), int(random.integers(3, 16)))):
-        for path in sample_mark_paths(random, choose_item(random, canvas.word_boxes)):
+        for path in sample_mark_paths(
+            random, choose_item(random, kinds), choose_item(random, canvas.word_boxes)
+        ):
             cv2.polylines(
                 layer,
                 [(path * 2**SUBPIXEL_BITS).astype(np.int32)],
@@ -166,9 +92,9 @@ def create_pen_coverage(canvas: Canvas, blank_boxes: list[Box]) -> Array:
                 SUBPIXEL_BITS,
             )
     coverage = warp_layer(random, layer, 55, random.uniform(0.3, 2)) * np.float32(1 / 255)
-    if is_drawn(random, 0.4):  # A fineliner or a stylus leaves an even line.
+    if is_even:
         return coverage
-    pressure = 0.85 + sample_noise(random, PAGE_SHAPE, 30) * random.uniform(0.05, 0.2)
+    pressure = 0.85 + sample_noise(random, PAGE_SHAPE, 30) * random.uniform(0.1, 0.22)
     pressure += sample_noise(random, PAGE_SHAPE, 3) * random.uniform(0, 0.2)
     return np.asarray(blur_image(coverage, 0.7) * np.clip(pressure, 0.3, 1))
 

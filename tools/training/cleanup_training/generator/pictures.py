@@ -2,11 +2,29 @@
 
 import cv2
 import numpy as np
-from PIL import Image
+from PIL import Image, ImageDraw, ImageFont
 
 from ..inks import sample_fill_color
-from ..sampling import Array, Random, blur_image, is_drawn, sample_log_uniform, sample_noise
+from ..sampling import (
+    Array,
+    Random,
+    blur_image,
+    choose_item,
+    is_drawn,
+    sample_log_uniform,
+    sample_noise,
+)
 from .canvas import EM, Box, Canvas, smooth_path, to_color
+from .fonts import find_font_paths, sample_font
+
+# Plants, food, animals, people and vehicles.
+PICTOGRAPH_CODES = (
+    *range(0x1F330, 0x1F394),
+    *range(0x1F400, 0x1F43F),
+    *range(0x1F466, 0x1F488),
+    *range(0x1F680, 0x1F6A5),
+)
+EMOJI_BITMAP_SIZE = 109
 
 
 def sample_blob(random: Random, center: Array, radius: float) -> Array:
@@ -65,3 +83,29 @@ def draw_illustration(canvas: Canvas, box: Box) -> None:
         if is_drawn(random, fill_probability):
             canvas.fill_polygon(outline, to_color(sample_fill_color(random)))
         canvas.draw_path(outline, color, width)
+
+
+def draw_emoji(canvas: Canvas, center: Array, character: str, size: int) -> None:
+    font = ImageFont.truetype(find_font_paths("NotoColorEmoji.ttf")[0], EMOJI_BITMAP_SIZE)
+    emoji = Image.new("RGBA", (136, 128), (255, 255, 255, 0))
+    ImageDraw.Draw(emoji).text((0, 0), character, font=font, embedded_color=True)
+    emoji = emoji.resize((size, size), Image.Resampling.BICUBIC)
+    corner = (int(center[0] - size / 2), int(center[1] - size / 2))
+    canvas.image.paste(emoji.convert("RGB").point(lambda value: value * 0.88), corner, emoji)
+    canvas.fill_mask.paste(255, corner, emoji.getchannel("A"))
+
+
+def draw_cartoons(canvas: Canvas, box: Box) -> None:
+    """Draw rows of pictographs, whose curved outlines resemble doodles."""
+    random = canvas.random
+    size = min(EM * sample_log_uniform(random, 1.5, 8), float(box.size.min()) - 1)
+    font, color = sample_font(random, "pictographs", size), canvas.sample_ink()
+    is_colored = is_drawn(random, 0.25)
+    for top in np.arange(box.top, box.bottom - size, size * 1.2):
+        for left in np.arange(box.left, box.right - size, size * random.uniform(1.1, 2)):
+            center = np.array([left, top]) + size / 2
+            character = chr(choose_item(random, PICTOGRAPH_CODES))
+            if is_colored:
+                draw_emoji(canvas, center, character, int(size))
+            else:
+                canvas.draw_label(center, character, font, color)

@@ -3,7 +3,7 @@
 import numpy as np
 from matplotlib.font_manager import FontProperties
 from matplotlib.mathtext import MathTextParser
-from PIL import Image
+from PIL import Image, ImageFilter
 
 from ..inks import sample_fill_color
 from ..sampling import Array, choose_item, is_drawn
@@ -12,11 +12,11 @@ from .fonts import Font, sample_font
 from .words import SYMBOLS, sample_formula, sample_number, sample_option_label, sample_word
 
 MATH_PARSER = MathTextParser("agg")
-MATH_FONTS = ("cm", "cm", "stix", "stix", "stixsans", "dejavuserif")
-TOKEN_KINDS = ("word", "italic", "number", "formula", "symbol", "option", "blank")
-PROSE_FREQUENCIES = (0.88, 0.03, 0.04, 0, 0.02, 0.01, 0.02)
-MATH_FREQUENCIES = (0.52, 0.02, 0.12, 0.22, 0.06, 0.02, 0.04)
-OPTION_FREQUENCIES = (0.1, 0, 0.25, 0.2, 0.25, 0.2, 0)
+MATH_FONTS = ("cm", "cm", "stix", "stix", "stix", "stix", "stixsans", "dejavuserif")
+TOKEN_KINDS = ("word", "italic", "number", "formula", "symbol", "option", "blank", "aside")
+PROSE_FREQUENCIES = (0.84, 0.03, 0.04, 0, 0.02, 0.01, 0.02, 0.04)
+MATH_FREQUENCIES = (0.48, 0.02, 0.12, 0.22, 0.06, 0.02, 0.04, 0.04)
+OPTION_FREQUENCIES = (0.1, 0, 0.25, 0.2, 0.25, 0.2, 0, 0)
 
 
 def draw_formula(canvas: Canvas, left: float, baseline: float, size: float, color: Color) -> float:
@@ -24,6 +24,8 @@ def draw_formula(canvas: Canvas, left: float, baseline: float, size: float, colo
     font = FontProperties(size=size, math_fontfamily=choose_item(canvas.random, MATH_FONTS))
     raster = MATH_PARSER.parse(sample_formula(canvas.random), 72, font)
     glyphs = Image.fromarray(np.asarray(raster.image))
+    if is_drawn(canvas.random, 0.3):  # Heavy print; not every mathtext font has a bold italic.
+        glyphs = glyphs.filter(ImageFilter.BoxBlur(0.6)).point(lambda value: value * 2.2)
     canvas.image.paste(color, (int(left), int(baseline + raster.depth - glyphs.height)), glyphs)
     return glyphs.width
 
@@ -45,6 +47,9 @@ def draw_token(
             text, font = choose_item(random, SYMBOLS), sample_font(random, "symbols", font.size)
         case "italic":
             text, font = sample_word(random, "latin"), sample_font(random, "italic", font.size)
+        case "aside":  # Print in brackets and another typeface, where an answer could stand.
+            text = f"({sample_word(random, canvas.script)})"
+            font = sample_font(random, canvas.script, font.size)
         case "number":
             text = sample_number(random)
         case "option":
@@ -63,12 +68,16 @@ def draw_paragraph(canvas: Canvas, box: Box, color: Color | None = None) -> None
     elif is_drawn(random, 0.3):
         font = sample_font(random, canvas.script, EM * random.uniform(0.75, 1.2))
     frequencies = choose_item(
-        random, (PROSE_FREQUENCIES, PROSE_FREQUENCIES, MATH_FREQUENCIES, OPTION_FREQUENCIES)
+        random, (*[PROSE_FREQUENCIES, MATH_FREQUENCIES] * 2, OPTION_FREQUENCIES)
     )
     line_height = font.size * random.uniform(
         *((1.1, 1.9) if frequencies is PROSE_FREQUENCIES else (1.7, 2.6))
     )
     gap = font.size * (random.uniform(0.4, 2.5) if frequencies is OPTION_FREQUENCIES else 0.3)
+    if frequencies is PROSE_FREQUENCIES and canvas.script in ("chinese", "japanese"):
+        gap = choose_item(random, (0, gap))
+    # Underlined print resembles an answer on a blank, and the question often depends on it.
+    underline_probability = choose_item(random, (0.02, 0.02, 0.25))
     color = color or canvas.sample_ink(0.1)
     for baseline in np.arange(box.top + font.size * 1.1, box.bottom, line_height).tolist():
         left = box.left
@@ -82,8 +91,21 @@ def draw_paragraph(canvas: Canvas, box: Box, color: Color | None = None) -> None
             canvas.word_boxes.append(
                 Box(left, baseline - font.size * 0.85, left + width, baseline + 5)
             )
-            if is_drawn(random, 0.025):
-                canvas.draw.line((left, baseline + 8, left + width + gap, baseline + 8), color, 2)
+            is_underlined = is_drawn(random, underline_probability)
+            if is_underlined:
+                y, overhang = baseline + random.uniform(4, 12), choose_item(random, (0, 0, gap))
+                canvas.draw.line(
+                    (left - overhang, y, left + width + overhang, y),
+                    color,
+                    canvas.sample_line_width(),
+                )
+            if is_drawn(random, 0.015):
+                frame = Box(left - 4, baseline - font.size, left + width + 4, baseline + 10)
+                canvas.draw_path(frame.get_outline(), canvas.sample_ink(0.3), 2)
+            if is_underlined and is_drawn(random, 0.3):
+                full_stop = "。" if canvas.script in ("chinese", "japanese") else "."
+                canvas.draw.text((left + width, baseline), full_stop, color, font, anchor="ls")
+                break
             left += width + gap
             if is_drawn(random, 0.025) and left < box.right - 3 * EM:
                 canvas.blank_boxes.append(Box(left + EM, baseline - EM, left + 3 * EM, baseline))
@@ -161,6 +183,7 @@ def draw_option_panels(canvas: Canvas, box: Box) -> None:
 def draw_display_formulas(canvas: Canvas, box: Box) -> None:
     """Draw formulas that stand alone, as a student's working does."""
     random = canvas.random
-    for baseline in np.arange(box.top + 2 * EM, box.bottom - EM, 3.5 * EM).tolist():
+    for baseline in np.arange(box.top + 2 * EM, box.bottom - EM, 2.6 * EM).tolist():
         left = box.left + random.uniform(0, 2) * EM
-        draw_formula(canvas, left, baseline, EM * random.uniform(0.9, 1.4), canvas.ink)
+        width = draw_formula(canvas, left, baseline, EM * random.uniform(0.9, 1.4), canvas.ink)
+        canvas.blank_boxes.append(Box(left + width, baseline - EM, box.right, baseline - EM / 2))

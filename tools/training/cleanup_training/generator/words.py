@@ -4,10 +4,21 @@ from string import ascii_letters, ascii_lowercase
 
 from ..sampling import Random, choose_item, is_drawn
 
-SCRIPTS = ("latin", "latin", "latin", "korean", "korean", "chinese", "chinese", "japanese")
+SCRIPTS = (
+    "latin",
+    "latin",
+    "latin",
+    "korean",
+    "korean",
+    "chinese",
+    "chinese",
+    "japanese",
+    "japanese",
+)
 LATIN_LETTERS = "eeeeeetttttaaaaooooiiiinnnnssssrrrhhhlllddccuummffppggwwyyb" + ascii_lowercase
 COMMON_HANGUL = "의을를이가은는에서다고한하시오수것값로과때그모두구점있대"
-KANA = "".join(chr(code) for code in (*range(0x3041, 0x3094), *range(0x30A1, 0x30F4)))
+HIRAGANA = "".join(map(chr, range(0x3041, 0x3094)))
+KANA = HIRAGANA * 2 + "".join(map(chr, range(0x30A1, 0x30F4))) + "しくつへのいうりてんーー" * 3
 SYMBOLS = "①②③④⑤①②③④⑤①②③④⑤㉠㉡㉢ⓐⓑ□○△×÷±≤≥→←∠°℃※•●■▲★◆~…%=+-√∴⊥≠「」【】〈〉"
 FORMULA_TERMS = (
     "V", "N", "NV", "V^N", "V_N", "N.N", "-N", "V(V)", "V'(V)", "(V-N)^N", "|V|", "e^{-V}",
@@ -17,6 +28,9 @@ FORMULA_TERMS = (
     r"\left(\dfrac{V}{N}\right)", r"\left\{V_n\right\}", r"\beta", r"\lambda", r"0.\dot{N}",
     r"\int_N^{N.N}V(V)\,dV", r"\int", r"V\leq", r"\Sigma_V|\pi_V|", r"\left[\dfrac{N}{V}\right]",
 )  # fmt: skip
+# Plain algebra has no sign that only print has, so it is the easiest to mistake for working.
+ALGEBRA_TERMS = ("V", "N", "NV", "VV", "NN", "V^2", "NV^2", "NV^N", "V_n", "S_N", "(V+N)", "V(V)")
+ALGEBRA_OPERATORS = "++--=,"
 FORMULA_OPERATORS = ("+", "-", "-", "=", "=", r"\times ", r"\div ", r"\leq ", ">", r"\cdot ", ",")
 
 
@@ -66,12 +80,13 @@ def sample_option_label(random: Random) -> str:
 
 def sample_formula(random: Random) -> str:
     """Return a formula in Matplotlib's mathtext syntax."""
-    template = choose_item(random, FORMULA_TERMS)
-    for _ in range(random.integers(4)):
-        template += (
-            choose_item(random, FORMULA_OPERATORS) + " " + choose_item(random, FORMULA_TERMS)
-        )
-    substitutes = {"V": "xxxyyabcfgnt" + ascii_letters, "N": "0123456789"}
+    is_algebra = is_drawn(random, 0.5)
+    terms = ALGEBRA_TERMS if is_algebra else FORMULA_TERMS
+    operators = ALGEBRA_OPERATORS if is_algebra else FORMULA_OPERATORS
+    template = choose_item(random, terms)
+    for _ in range(random.integers(6 if is_algebra else 4)):
+        template += f"{choose_item(random, operators)} {choose_item(random, terms)}"
+    substitutes = {"V": "xxxxyyabcfkmnt" * 4 + ascii_letters, "N": "0123456789"}
     return (
         "$" + "".join(choose_item(random, substitutes.get(char, char)) for char in template) + "$"
     )
