@@ -5,6 +5,7 @@ import type {BrushStroke} from '../types/imageEdits';
 
 const MARK_RECT = {x: 120, y: 238, width: 240, height: 4};
 const MARK_HALO = {x: 118, y: 236, width: 244, height: 8};
+const FOOTER_RECT = {x: 0, y: 272, width: 480, height: 48};
 
 const HANDWRITING = '#FF0000';
 const PRINT = '#00FF00';
@@ -143,6 +144,31 @@ describe('the mask', () => {
     const image = await cleanPage(page, {mask: drawMask(PRINTED_FILL, shading)});
 
     expect(measureRegion(image, shading).lightest).toBeLessThan(190);
+  });
+
+  test('whitens a pale footer band', async () => {
+    const page = drawPage([printQuestion(), printRect(FOOTER_RECT, '#A8B0BC')]);
+
+    const image = await cleanPage(page, {mask: drawMask(PRINTED_FILL, FOOTER_RECT)});
+
+    expect(measureRegion(image, FOOTER_RECT).darkest).toBeGreaterThan(245);
+  });
+
+  test('keeps a dark footer band', async () => {
+    const page = drawPage([printQuestion(), printRect(FOOTER_RECT, '#505868')]);
+
+    const image = await cleanPage(page, {mask: drawMask(PRINTED_FILL, FOOTER_RECT)});
+
+    expect(measureRegion(image, FOOTER_RECT).lightest).toBeLessThan(150);
+  });
+
+  test('keeps a pale figure that spans the bottom edge', async () => {
+    const figure = {...FOOTER_RECT, y: 210, height: 110};
+    const page = drawPage([printQuestion(), printRect(figure, '#A8B0BC')]);
+
+    const image = await cleanPage(page, {mask: drawMask(PRINTED_FILL, figure)});
+
+    expect(measureRegion(image, figure).lightest).toBeLessThan(245);
   });
 
   test('keeps all of a pale fill that the model marked only half of', async () => {

@@ -35,6 +35,12 @@ const MIN_MEAN_FILL_PROBABILITY = 0.2;
 const MIN_MEAN_PRINT_PROBABILITY = 0.7;
 /** A dark region with more of its cells on the crop's border is a strip of desk. */
 const MAX_BORDER_FRACTION = 0.2;
+/** A band covers at least this fraction of the crop's top or bottom row. */
+const MIN_BAND_WIDTH = 0.75;
+/** As a fraction of all cells. A larger region is a picture that the crop cuts through. */
+const MAX_BAND_AREA = 0.2;
+/** Relative to the paper. A darker band may carry white text, which needs its fill. */
+const MIN_BAND_BRIGHTNESS = 0.6;
 /** A smaller region is a bold glyph or a bullet, which is toned as text. */
 const MIN_FIGURE_CELL_COUNT = 10;
 
@@ -57,7 +63,8 @@ export function findFigures(background: RgbaImage, mask: RgbaImage | null): Figu
 
   const darkCells = findDarkCells(channels, paper, paperCells);
   const printedCells = mask === null ? darkCells : selectConfirmedRegions(darkCells, mask);
-  const inkedCells = dropDeskRegions(uniteCells(printedCells, modelFills));
+  const pageCells = dropDeskRegions(uniteCells(printedCells, modelFills));
+  const inkedCells = dropPaleBands(pageCells, luminance, inpaintGrid(luminance, paperCells));
   const figureCells = growFigures(inkedCells);
   const patchCells = uniteCells(figureCells, dilateGrid(inkedCells, 1));
   return {
@@ -105,6 +112,21 @@ function dropDeskRegions(cells: Grid): Grid {
     const borderCellCount = region.filter(index => isOnBorder(cells, index)).length;
     return borderCellCount <= MAX_BORDER_FRACTION * region.length;
   });
+}
+
+/** Drops a page's pale header or footer band, which is decoration and would only use up toner. */
+function dropPaleBands(cells: Grid, luminance: Grid, paperLuminance: Grid): Grid {
+  const {width, height} = cells;
+  const bands = selectRegions(dilateGrid(cells, FIGURE_MARGIN), region => {
+    const spansEdge = [0, height - 1].some(
+      row =>
+        region.filter(index => Math.floor(index / width) === row).length >= MIN_BAND_WIDTH * width,
+    );
+    const minLuminance = MIN_BAND_BRIGHTNESS * computeMean(paperLuminance, region);
+    const isShallow = region.length <= MAX_BAND_AREA * cells.values.length;
+    return spansEdge && isShallow && computeMean(luminance, region) >= minLuminance;
+  });
+  return subtractCells(cells, bands);
 }
 
 function growFigures(inkedCells: Grid): Grid {
