@@ -37,7 +37,7 @@ uniform float isInverted;
 uniform float showsTint;
 
 // Ranges of the model's probabilities over which each decision fades in.
-const vec2 PRINT_RANGE = vec2(0.15, 0.42);
+const vec2 PRINT_RANGE = vec2(0.17, 0.45);
 const vec2 CERTAIN_PRINT_RANGE = vec2(0.7, 0.95);
 const vec2 HANDWRITING_RANGE = vec2(0.2, 0.5);
 
